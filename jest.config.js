@@ -1,0 +1,50 @@
+// These packages ship untranspiled or ESM-only code.
+const TRANSFORMED_PACKAGES = [
+  '(jest-)?react-native[^/]*',
+  '@react-native[^/]*',
+  '@react-navigation',
+  '@shopify/flash-list',
+  '@gorhom',
+  '@dr.pogodin',
+  '@reduxjs/toolkit',
+  'react-redux',
+  'immer',
+  'lucide-react-native',
+  'unicode-segmenter',
+  'uuid',
+];
+
+const transformOptions = {
+  transform: { '\\.(m?js|tsx?)$': 'babel-jest' },
+  transformIgnorePatterns: [`node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')})/)`],
+};
+
+// Tests that render or call a native library run once for each platform.
+const PLATFORM_TESTS = ['<rootDir>/**/*.test.tsx', '<rootDir>/src/adapters/device/**/*.test.ts'];
+
+function createPlatformProject(platform) {
+  return {
+    ...transformOptions,
+    displayName: platform,
+    preset: '@react-native/jest-preset',
+    haste: { defaultPlatform: platform, platforms: ['android', 'ios', 'native'] },
+    resolver: 'react-native-reanimated/jest/resolver',
+    testMatch: PLATFORM_TESTS,
+    setupFilesAfterEnv: ['<rootDir>/test/support/setUpPlatform.js'],
+  };
+}
+
+module.exports = {
+  // The first test of a run includes the cold Babel transform of React Native.
+  testTimeout: 180_000,
+  projects: [
+    {
+      ...transformOptions,
+      displayName: 'node',
+      testMatch: ['<rootDir>/**/*.test.ts'],
+      testPathIgnorePatterns: ['/node_modules/', '/src/adapters/device/', '/test/browser/'],
+    },
+    createPlatformProject('ios'),
+    createPlatformProject('android'),
+  ],
+};

@@ -1,0 +1,8 @@
+/** Caches `compute` by the identity of its immutable argument, for as long as that object lives. */
+export function memoizeByIdentity<Key extends object, Value>(compute: (key: Key) => Value) {
+  const cache = new WeakMap<Key, Value>();
+  return (key: Key): Value => {
+    if (!cache.has(key)) cache.set(key, compute(key));
+    return cache.get(key) as Value;
+  };
+}

@@ -1,0 +1,25 @@
+import type { FileItem } from '../domain/model/project';
+
+/** A temporary copy, which the caller moves or removes. */
+export interface PickedFile {
+  path: string;
+  name: string;
+  kind: FileItem['kind'];
+  mimeType: string | null;
+  sizeBytes: number;
+}
+
+export type PickResult =
+  | { status: 'picked'; file: PickedFile }
+  | { status: 'cancelled' }
+  | { status: 'too_large' }
+  | { status: 'camera_unavailable' }
+  | { status: 'failed' };
+
+export interface MediaPicker {
+  capturePhoto(): Promise<PickResult>;
+  captureVideo(): Promise<PickResult>;
+  pickFromLibrary(): Promise<PickResult>;
+  /** A document over `maxBytes` is refused before it is copied. */
+  pickDocument(maxBytes: number): Promise<PickResult>;
+}

@@ -1,0 +1,10 @@
+export type PermissionName = 'camera' | 'microphone' | 'photoLibrary' | 'notifications';
+
+export type PermissionStatus = 'undetermined' | 'granted' | 'denied';
+
+export interface Permissions {
+  getStatus(name: PermissionName): Promise<PermissionStatus>;
+  /** Shows the system prompt when the system still allows one. */
+  requestPermission(name: PermissionName): Promise<PermissionStatus>;
+  openSystemSettings(): Promise<void>;
+}

@@ -1,0 +1,10 @@
+export type ShareOutcome = 'shared' | 'cancelled';
+
+/** Hands content to other apps. Each method rejects when the system cannot do so. */
+export interface Sharing {
+  shareText(text: string): Promise<ShareOutcome>;
+  shareFile(path: string, mimeType: string | null): Promise<ShareOutcome>;
+  openDocument(path: string, mimeType: string | null): Promise<void>;
+  /** Requires the `photoLibrary` permission. */
+  saveImageToPhotos(path: string): Promise<void>;
+}

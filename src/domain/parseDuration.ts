@@ -1,0 +1,33 @@
+import { createFailure, createSuccess, type Result } from './result';
+import { collapseWhitespace } from './text';
+
+const DECIMAL = String.raw`(\d{1,9}(?:[.,]\d*)?|[.,]\d+)`;
+const HOUR_UNIT = '(?:h|hrs?|hours?)';
+const MINUTE_UNIT = '(?:m|mins?|minutes?)';
+
+/** Group 1 is hours, group 2 minutes and group 3 seconds, which spreadsheets add to `1:30`. */
+const DURATION_PATTERNS = [
+  new RegExp(`^${DECIMAL} ?${HOUR_UNIT}?$`),
+  new RegExp(`^(?:${DECIMAL} ?${HOUR_UNIT} ?)?${DECIMAL} ?${MINUTE_UNIT}$`),
+  new RegExp(String.raw`^(\d{1,9}) ?${HOUR_UNIT} ?([0-5]\d)$`),
+  /^(\d{1,9}):([0-5]\d)(?::([0-5]\d))?$/,
+];
+
+function parseDecimal(text = '0'): number {
+  return Number(text.replace(',', '.'));
+}
+
+/** Parses `1.5`, `1,5`, `1:30`, `90m`, `1h 30m` or `2 hours` into hours, with no range check. */
+export function parseDuration(text: string): Result<number> {
+  // NFKC turns the full-width digits of East Asian keyboards into ASCII.
+  const normalizedText = collapseWhitespace(text.normalize('NFKC')).toLowerCase();
+  for (const pattern of DURATION_PATTERNS) {
+    const match = pattern.exec(normalizedText);
+    if (!match) continue;
+    const [, hours, minutes, seconds] = match;
+    return createSuccess(
+      parseDecimal(hours) + parseDecimal(minutes) / 60 + parseDecimal(seconds) / 3600,
+    );
+  }
+  return createFailure('Enter hours or minutes, such as 1.5, 1:30, 90m or 1h 30m.');
+}

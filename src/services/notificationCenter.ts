@@ -22,9 +22,10 @@ export interface NotificationCenter {
   /** Replaces a pending notification with the same id. Rejects unless `triggerAt` is in the future. */
   scheduleNotification(notification: PendingNotification): Promise<void>;
   listPendingNotifications(): Promise<PendingNotification[]>;
+  /** The notifications that the user has neither pressed nor dismissed. */
+  listDisplayedNotifications(): Promise<AppNotification[]>;
   /** Removes the notifications whether they are pending or displayed. */
   cancelNotifications(ids: string[]): Promise<void>;
-  cancelAllNotifications(): Promise<void>;
   /** Reports each press once, including the one that launched the app. Returns the unsubscriber. */
   subscribeToPresses(listener: (target: NotificationTarget) => void): () => void;
 }

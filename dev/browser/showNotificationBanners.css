@@ -1,0 +1,42 @@
+.notification-banner {
+  position: absolute;
+  z-index: 10;
+  inset: 8px 8px auto;
+  display: grid;
+  gap: 2px;
+  padding: 13px 16px;
+  border: 0;
+  border-radius: 22px;
+  color-scheme: light dark;
+  background: light-dark(#ffffff, #2b2d37);
+  color: light-dark(#16171d, #f2f2f6);
+  box-shadow: 0 8px 28px rgb(0 0 0 / 22%);
+  font: inherit;
+  font-size: 15px;
+  line-height: 20px;
+  text-align: start;
+  cursor: pointer;
+  animation: notification-banner 4s both;
+}
+
+.notification-banner > * {
+  overflow: hidden;
+  text-overflow: ellipsis;
+  white-space: nowrap;
+}
+
+.notification-banner strong {
+  font-weight: 600;
+}
+
+@keyframes notification-banner {
+  0%,
+  100% {
+    translate: 0 -120%;
+  }
+
+  6%,
+  94% {
+    translate: 0 0;
+  }
+}

@@ -3,7 +3,10 @@ export interface FileEntry {
   sizeBytes: number;
 }
 
-/** Paths are absolute and have no URI scheme. A write creates the missing parent directories. */
+/**
+ * Paths are absolute and have no URI scheme. A write, copy or move creates the missing parent
+ * directories and replaces an existing file; one that rejects can leave a partial target.
+ */
 export interface FileSystem {
   /** Changes across app updates on iOS, so it is never stored. */
   getDocumentsDirectory(): string;
@@ -15,6 +18,7 @@ export interface FileSystem {
   getFreeBytes(): Promise<number>;
   /** Every file below `directory`, at any depth; empty when the directory does not exist. */
   listFiles(directory: string): Promise<FileEntry[]>;
+  /** Rejects unless the file is valid UTF-8. A byte order mark is kept. */
   readTextFile(path: string): Promise<string>;
   writeFile(path: string, content: string, encoding: 'utf8' | 'base64'): Promise<void>;
   copyFile(sourcePath: string, targetPath: string): Promise<void>;

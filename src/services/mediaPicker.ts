@@ -13,6 +13,7 @@ export type PickResult =
   | { status: 'picked'; file: PickedFile }
   | { status: 'cancelled' }
   | { status: 'too_large' }
+  | { status: 'storage_full' }
   | { status: 'camera_unavailable' }
   | { status: 'failed' };
 

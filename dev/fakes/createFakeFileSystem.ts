@@ -100,7 +100,7 @@ export function createFakeFileSystem(onChange?: ChangeListener): FakeFileSystem 
     listFiles: async (directory) =>
       listPathsBelow(directory).map((path) => ({ path, sizeBytes: getFile(path).sizeBytes })),
     readTextFile: async (path) =>
-      new TextDecoder('utf-8', { fatal: true, ignoreBOM: true }).decode(getFile(path).bytes),
+      new TextDecoder('utf-8', { ignoreBOM: true }).decode(getFile(path).bytes),
     async writeFile(path, content, encoding) {
       await writeHook?.(path);
       const bytes =
@@ -113,7 +113,8 @@ export function createFakeFileSystem(onChange?: ChangeListener): FakeFileSystem 
       const { bytes, sizeBytes } = await beginTransfer(sourcePath, targetPath);
       writeBytes(targetPath, bytes, sizeBytes);
     },
-    async moveFile(sourcePath, targetPath) {
+    async moveFile(sourcePath, targetPath, onProgress) {
+      onProgress?.(0.5);
       await beginTransfer(sourcePath, targetPath);
       renameFile(sourcePath, targetPath);
     },

@@ -44,7 +44,12 @@ export function createFakeSharing(
 
   return {
     shareText: async (text) => recordItem(sharedTexts, text),
-    shareFile: async (path, mimeType) => recordItem(sharedFiles, readFile(path, mimeType)),
+    async shareFile(path, mimeType) {
+      if (!path.startsWith(`${fileSystem.getTemporaryDirectory()}/`)) {
+        throw new Error(`Expected a path in the temporary directory: ${path}`);
+      }
+      return recordItem(sharedFiles, readFile(path, mimeType));
+    },
     async openDocument(path, mimeType) {
       recordItem(openedDocuments, readFile(path, mimeType));
     },

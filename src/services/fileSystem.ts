@@ -1,3 +1,5 @@
+import type { ProgressListener } from './archiver';
+
 export interface FileEntry {
   path: string;
   sizeBytes: number;
@@ -18,11 +20,11 @@ export interface FileSystem {
   getFreeBytes(): Promise<number>;
   /** Every file below `directory`, at any depth; empty when the directory does not exist. */
   listFiles(directory: string): Promise<FileEntry[]>;
-  /** Rejects unless the file is valid UTF-8. A byte order mark is kept. */
+  /** Decodes UTF-8. Invalid bytes become U+FFFD, and a byte order mark is kept. */
   readTextFile(path: string): Promise<string>;
   writeFile(path: string, content: string, encoding: 'utf8' | 'base64'): Promise<void>;
   copyFile(sourcePath: string, targetPath: string): Promise<void>;
-  moveFile(sourcePath: string, targetPath: string): Promise<void>;
+  moveFile(sourcePath: string, targetPath: string, onProgress?: ProgressListener): Promise<void>;
   /** Removes a file or a whole directory. A missing path is not an error. */
   removePath(path: string): Promise<void>;
 }

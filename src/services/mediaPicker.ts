@@ -1,4 +1,5 @@
 import type { FileItem } from '../domain/model/project';
+import type { ProgressListener } from './archiver';
 
 /** A temporary copy, which the caller moves or removes. */
 export interface PickedFile {
@@ -21,6 +22,6 @@ export interface MediaPicker {
   capturePhoto(): Promise<PickResult>;
   captureVideo(): Promise<PickResult>;
   pickFromLibrary(): Promise<PickResult>;
-  /** A document over `maxBytes` is refused before it is copied. */
-  pickDocument(maxBytes: number): Promise<PickResult>;
+  /** A document over `maxBytes` is refused before the app copies it. */
+  pickDocument(maxBytes: number, onProgress?: ProgressListener): Promise<PickResult>;
 }

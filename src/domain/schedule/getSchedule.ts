@@ -1,0 +1,86 @@
+import { addWorkingHours, getWorkingHoursBetween } from '../calendar/workingTime';
+import type { Project, WorkCalendar } from '../model/project';
+import type { Instant } from '../time';
+import { getLatestEnd, runForwardPass } from './forwardPass';
+import { getStartDeadlines } from './lateness';
+import { memoizeByProject } from './memoizeByProject';
+import { createPlanNodes, hasActualTime, type PlanNode } from './planNode';
+import { getActiveSince, getRunningHours, getSpentHours } from './spentHours';
+import type { Schedule, ScheduledStep } from './types';
+
+/** When the estimate of an in-progress work step runs out; null for any other step. */
+function getFinishDeadline(calendar: WorkCalendar | null, { step, status }: PlanNode) {
+  const activeSince = getActiveSince(step);
+  if (status !== 'in_progress' || activeSince === null) return null;
+  const unspentHours = step.estHours - (step.resumption?.priorHours ?? 0);
+  return addWorkingHours(calendar, activeSince, unspentHours, [activeSince]);
+}
+
+function getHoursSoFar(calendar: WorkCalendar | null, node: PlanNode, now: Instant): number {
+  const { step, status, readyAt, end } = node;
+  if (status === 'waiting' || status === 'ready') return 0;
+  if (step.kind === 'delay') {
+    return getWorkingHoursBetween(null, readyAt, status === 'done' ? end : now);
+  }
+  return status === 'done'
+    ? getSpentHours(calendar, step, end)
+    : getRunningHours(calendar, step, now);
+}
+
+function createScheduledStep(
+  project: Project,
+  node: PlanNode,
+  now: Instant,
+  startDeadline: Instant | null,
+): ScheduledStep {
+  const { step, status, start, end } = node;
+  // After a rework request, a predecessor can end later than this step's stored start.
+  const readyAt = hasActualTime(step) ? Math.min(node.readyAt, start) : node.readyAt;
+  const finishDeadline = getFinishDeadline(project.calendar, node);
+  const lateAt = project.isArchived ? null : (finishDeadline ?? startDeadline);
+  return {
+    step,
+    status,
+    readyAt,
+    plannedStart: step.kind === 'delay' ? readyAt : Math.min(start, end),
+    plannedEnd: finishDeadline ?? end,
+    expectedEnd: end,
+    lateAt,
+    isLate: lateAt !== null && now > lateAt,
+    spentHours: getHoursSoFar(project.calendar, node, now),
+  };
+}
+
+/** The done share of the estimated work, below 100 while any step is open. */
+function getProgressPercent(steps: readonly ScheduledStep[], isComplete: boolean): number {
+  if (isComplete) return 100;
+  let totalHours = 0;
+  let doneHours = 0;
+  for (const { step, status } of steps) {
+    if (step.kind === 'delay') continue;
+    totalHours += step.estHours;
+    if (status === 'done') doneHours += step.estHours;
+  }
+  return totalHours === 0 ? 0 : Math.min(99, Math.round((100 * doneHours) / totalHours));
+}
+
+function computeSchedule(project: Project, now: Instant): Schedule {
+  const nodes = createPlanNodes(project.steps);
+  const startDeadlines = getStartDeadlines(project, runForwardPass(project, nodes, now));
+  const steps = nodes.map((node) =>
+    createScheduledStep(project, node, now, startDeadlines.get(node) ?? null),
+  );
+  const isComplete = steps.length > 0 && steps.every(({ status }) => status === 'done');
+  return {
+    now,
+    steps,
+    stepsById: new Map(steps.map((scheduledStep) => [scheduledStep.step.id, scheduledStep])),
+    expectedFinish: steps.length > 0 ? getLatestEnd(nodes) : null,
+    progressPercent: getProgressPercent(steps, isComplete),
+    lateCount: steps.filter(({ isLate }) => isLate).length,
+    isComplete,
+  };
+}
+
+/** Everything that derives from `project` and the clock. */
+export const getSchedule = memoizeByProject(computeSchedule);

@@ -1,3 +1,4 @@
 <resources>
-    <string name="app_name">TeamWorkflowPlanner</string>
+    <string name="app_name">Team Workflow Planner</string>
+    <string name="launcher_label">Team Planner</string>
 </resources>

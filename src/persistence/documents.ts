@@ -1,0 +1,35 @@
+import type { Project } from '../domain/model/project';
+import type { Settings } from '../domain/model/settings';
+import type { ReplicatedStorage } from '../services/keyValueStore';
+import { parseEnvelope, serializeNextRevision } from './envelope';
+import { getProjectKey, getStagedKey, SETTINGS_KEY } from './keys';
+import { readCopies, removeCopies, writeCopies, type WriteOutcome } from './replication';
+
+function saveDocument(storage: ReplicatedStorage, key: string, data: unknown): WriteOutcome {
+  return writeCopies(storage, key, serializeNextRevision(data, readCopies(storage, key)));
+}
+
+export function saveProject(storage: ReplicatedStorage, project: Project): WriteOutcome {
+  return saveDocument(storage, getProjectKey(project.id), project);
+}
+
+export function saveSettings(storage: ReplicatedStorage, settings: Settings): WriteOutcome {
+  return saveDocument(storage, SETTINGS_KEY, settings);
+}
+
+/**
+ * Returns whether the project now counts as deleted. Removing its key instead would let an
+ * interruption leave one copy, from which launch would repair the other.
+ */
+export function saveTombstone(storage: ReplicatedStorage, projectId: string): boolean {
+  return saveDocument(storage, getProjectKey(projectId), null) !== 'failed';
+}
+
+/** Has no effect once a restore has replaced the tombstone. */
+export function removeTombstone(storage: ReplicatedStorage, projectId: string): void {
+  const key = getProjectKey(projectId);
+  const [text] = readCopies(storage, key);
+  if (text === undefined || parseEnvelope(text)?.data !== null) return;
+  removeCopies(storage, getStagedKey(projectId));
+  removeCopies(storage, key);
+}

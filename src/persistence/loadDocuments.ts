@@ -1,0 +1,98 @@
+import * as z from 'zod/mini';
+import { projectSchema, type Project } from '../domain/model/project';
+import { DEFAULT_SETTINGS, settingsSchema, type Settings } from '../domain/model/settings';
+import { createSuccess, type Result } from '../domain/result';
+import type { ReplicatedStorage } from '../services/keyValueStore';
+import type { Envelope } from './envelope';
+import { extractProjectIds, getProjectKey, PROJECT_KEY_PREFIX, SETTINGS_KEY } from './keys';
+import { FORMAT_VERSION, migrateDocument } from './migrations';
+import { listKeys, readCopies, writeCopies } from './replication';
+import { selectLatestCopy, type UnreadableCause } from './selectLatestCopy';
+import { readUnappliedProjects } from './stagedRestore';
+
+export interface UnreadableProject {
+  id: string;
+  /** Null when the stored text no longer shows it. */
+  name: string | null;
+  cause: UnreadableCause;
+}
+
+interface LoadedProjects {
+  projects: Project[];
+  unreadableProjects: UnreadableProject[];
+  tombstoneIds: string[];
+}
+
+const listSchema = z.custom(Array.isArray);
+
+/** Checks the outline of an archived project without visiting its steps or records. */
+const archivedOutlineSchema = z.extend(z.pick(projectSchema, { id: true, name: true }), {
+  isArchived: z.literal(true),
+  members: listSchema,
+  steps: listSchema,
+  runRecords: listSchema,
+  files: listSchema,
+});
+
+function isReplicated(copies: readonly string[], text = copies[0]): boolean {
+  return copies.length === 2 && copies[0] === text && copies[1] === text;
+}
+
+/** Null for a tombstone. */
+function decodeProject({ data, formatVersion }: Envelope, isVerified: boolean): Project | null {
+  if (data === null) return null;
+  // The full schema costs many times JSON.parse, and most projects of a long-used app are archived.
+  const isTrusted =
+    isVerified && formatVersion === FORMAT_VERSION && archivedOutlineSchema.safeParse(data).success;
+  if (isTrusted) return data as Project;
+  return projectSchema.parse(migrateDocument('project', data, formatVersion));
+}
+
+/** Searches the raw text, since it may not be JSON. The project's name precedes its members'. */
+function findProjectName(copies: readonly string[]): string | null {
+  const match = /"name":"((?:[^"\\]|\\["\\])+)"/.exec(copies.join('\n'));
+  return match?.[1]?.replace(/\\(.)/g, '$1') ?? null;
+}
+
+/** Reads every project, oldest first, and repairs each missing, outdated or damaged copy. */
+export function loadProjects(storage: ReplicatedStorage): LoadedProjects {
+  const loaded: LoadedProjects = { projects: [], unreadableProjects: [], tombstoneIds: [] };
+  const stagedCopiesById = readUnappliedProjects(storage);
+  const storedIds = extractProjectIds(listKeys(storage), PROJECT_KEY_PREFIX);
+
+  for (const id of new Set([...storedIds, ...stagedCopiesById.keys()])) {
+    const key = getProjectKey(id);
+    const storedCopies = readCopies(storage, key);
+    const copies = [...storedCopies, ...(stagedCopiesById.get(id) ?? [])];
+    const latest = selectLatestCopy(copies, (envelope) => {
+      const project = decodeProject(envelope, isReplicated(copies));
+      if (project && project.id !== id) throw new Error(`Key ${key} holds project ${project.id}`);
+      return project;
+    });
+    if (!latest.ok) {
+      loaded.unreadableProjects.push({ id, name: findProjectName(copies), cause: latest.error });
+      continue;
+    }
+    const { text, value: project } = latest.value;
+    if (!isReplicated(storedCopies, text)) writeCopies(storage, key, text);
+    if (project) loaded.projects.push(project);
+    else loaded.tombstoneIds.push(id);
+  }
+
+  loaded.projects.sort((first, second) => first.createdAt - second.createdAt);
+  return loaded;
+}
+
+/** Reads the settings and repairs their other copy. */
+export function loadSettings(storage: ReplicatedStorage): Result<Settings, UnreadableCause> {
+  const copies = readCopies(storage, SETTINGS_KEY);
+  if (copies.length === 0) return createSuccess(DEFAULT_SETTINGS);
+
+  const latest = selectLatestCopy(copies, ({ data, formatVersion }) =>
+    settingsSchema.parse(migrateDocument('settings', data, formatVersion)),
+  );
+  if (!latest.ok) return latest;
+  const { text, value: settings } = latest.value;
+  if (!isReplicated(copies, text)) writeCopies(storage, SETTINGS_KEY, text);
+  return createSuccess(settings);
+}

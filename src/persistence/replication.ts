@@ -1,0 +1,41 @@
+import type { ReplicatedStorage } from '../services/keyValueStore';
+
+/** `unreplicated` means that only the primary holds the value. */
+export type WriteOutcome = 'replicated' | 'unreplicated' | 'failed';
+
+export function writeCopies(storage: ReplicatedStorage, key: string, text: string): WriteOutcome {
+  try {
+    storage.primary.setString(key, text);
+  } catch {
+    return 'failed';
+  }
+  try {
+    storage.replica.setString(key, text);
+  } catch {
+    return 'unreplicated';
+  }
+  return 'replicated';
+}
+
+/** The copies that exist, the primary's first. */
+export function readCopies(storage: ReplicatedStorage, key: string): string[] {
+  const copies = [storage.primary.getString(key), storage.replica.getString(key)];
+  return copies.filter((text) => text !== undefined);
+}
+
+/** Removes the replica's copy first: left alone, an outdated one would pass for the latest. */
+export function removeCopies(storage: ReplicatedStorage, key: string): void {
+  storage.replica.removeKey(key);
+  storage.primary.removeKey(key);
+}
+
+/** The keys of either instance. */
+export function listKeys(storage: ReplicatedStorage): string[] {
+  return [...new Set([...storage.primary.listKeys(), ...storage.replica.listKeys()])];
+}
+
+/** Compacts both files, which also drops the bytes of removed values. */
+export function trimStorage(storage: ReplicatedStorage): void {
+  storage.primary.trimFile();
+  storage.replica.trimFile();
+}

@@ -1,0 +1,54 @@
+import type { Project } from '../domain/model/project';
+import type { ReplicatedStorage } from '../services/keyValueStore';
+import { serializeNextRevision } from './envelope';
+import { extractProjectIds, getProjectKey, getStagedKey, STAGED_KEY_PREFIX } from './keys';
+import { hasMarker, removeMarker, setMarker } from './markers';
+import { listKeys, readCopies, removeCopies, writeCopies } from './replication';
+import { selectLatestCopy } from './selectLatestCopy';
+
+function listStagedIds(storage: ReplicatedStorage): string[] {
+  return extractProjectIds(listKeys(storage), STAGED_KEY_PREFIX);
+}
+
+/** The staged copies of a committed restore, by project id. Uncommitted ones do not count. */
+export function readUnappliedProjects(storage: ReplicatedStorage): Map<string, string[]> {
+  const ids = hasMarker(storage, 'restoreCommitted') ? listStagedIds(storage) : [];
+  return new Map(ids.map((id) => [id, readCopies(storage, getStagedKey(id))]));
+}
+
+/** Returns whether the staged copies are no longer needed. */
+function applyStagedProject(storage: ReplicatedStorage, id: string, stagedCopies: string[]) {
+  const key = getProjectKey(id);
+  // The stored copy wins when the project was changed after a restore that filled the disk.
+  const latest = selectLatestCopy([...readCopies(storage, key), ...stagedCopies], () => null);
+  return !latest.ok || writeCopies(storage, key, latest.value.text) === 'replicated';
+}
+
+/**
+ * Applies a committed restore or discards an uncommitted one. Returns false when the disk is full;
+ * the remaining projects then load from their staged keys.
+ */
+export function settleRestore(storage: ReplicatedStorage): boolean {
+  for (const [id, stagedCopies] of readUnappliedProjects(storage)) {
+    if (!applyStagedProject(storage, id, stagedCopies)) return false;
+    removeCopies(storage, getStagedKey(id));
+  }
+  removeMarker(storage, 'restoreCommitted');
+  for (const id of listStagedIds(storage)) removeCopies(storage, getStagedKey(id));
+  return true;
+}
+
+function stageProject(storage: ReplicatedStorage, project: Project): boolean {
+  const text = serializeNextRevision(project, readCopies(storage, getProjectKey(project.id)));
+  return writeCopies(storage, getStagedKey(project.id), text) === 'replicated';
+}
+
+/** Stores all of `projects` and returns true, or stores none. The marker is the commit point. */
+export function commitRestore(storage: ReplicatedStorage, projects: readonly Project[]): boolean {
+  if (!settleRestore(storage)) return false;
+  const isCommitted =
+    projects.every((project) => stageProject(storage, project)) &&
+    setMarker(storage, 'restoreCommitted');
+  settleRestore(storage);
+  return isCommitted;
+}

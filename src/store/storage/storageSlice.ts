@@ -59,6 +59,11 @@ function forgetProjects(state: typeof initialState, projectIds: string[]): void 
   state.unreadableProjects = state.unreadableProjects.filter(({ id }) => !projectIds.includes(id));
 }
 
-export const { storageLoaded, projectSaveFailed, projectsSaved, settingsSaveFailed, settingsSaved } =
-  storageSlice.actions;
+export const {
+  storageLoaded,
+  projectSaveFailed,
+  projectsSaved,
+  settingsSaveFailed,
+  settingsSaved,
+} = storageSlice.actions;
 export const storageReducer = storageSlice.reducer;

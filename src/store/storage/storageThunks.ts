@@ -98,6 +98,8 @@ export function deleteAllData(): AppThunk<Promise<Result<null>>> {
     dispatch(allDataDeleted());
     return isComplete
       ? createSuccess(null)
-      : createFailure('Some files or keys remain. They will be deleted when you next open the app.');
+      : createFailure(
+          'Some files or keys remain. They will be deleted when you next open the app.',
+        );
   };
 }

@@ -1,0 +1,92 @@
+import { MAX_MEMBER_COUNT, MAX_STEP_COUNT } from '../limits';
+import type { Project, Step } from '../model/project';
+import { sortTopologically } from '../stepGraph';
+import { findBlockingPredecessor } from '../steps/rework';
+
+function findDuplicate(values: readonly string[]): string | undefined {
+  const seenValues = new Set<string>();
+  for (const value of values) {
+    if (seenValues.has(value)) return value;
+    seenValues.add(value);
+  }
+  return undefined;
+}
+
+function findLimitViolation({ steps, members }: Project): string | null {
+  if (steps.length > MAX_STEP_COUNT) return `It has more than ${MAX_STEP_COUNT} steps.`;
+  if (members.length > MAX_MEMBER_COUNT) return `It has more than ${MAX_MEMBER_COUNT} members.`;
+  return null;
+}
+
+function findDuplicateId(project: Project): string | null {
+  const itemsByLabel = {
+    members: project.members,
+    steps: project.steps,
+    records: project.runRecords,
+    comments: project.comments,
+    files: project.files,
+    messages: project.chatMessages,
+  };
+  for (const [label, items] of Object.entries(itemsByLabel)) {
+    const id = findDuplicate(items.map((item) => item.id));
+    if (id !== undefined) return `Two ${label} share the id “${id}”.`;
+  }
+  return null;
+}
+
+function findDanglingId(project: Project): string | null {
+  const { steps, members, runRecords, comments, files } = project;
+  const stepIds = new Set(steps.map(({ id }) => id));
+  const missingStepId = [
+    ...steps.flatMap(({ predecessorIds }) => predecessorIds),
+    ...[...runRecords, ...comments, ...files].map(({ stepId }) => stepId),
+  ].find((id) => id !== null && !stepIds.has(id));
+  if (missingStepId) return `It links to a missing step, “${missingStepId}”.`;
+
+  const memberIds = new Set(members.map(({ id }) => id));
+  const missingMemberId = [
+    ...[...steps, ...runRecords].map(({ assigneeId }) => assigneeId),
+    ...comments.map(({ authorId }) => authorId),
+  ].find((id) => id !== null && !memberIds.has(id));
+  return missingMemberId ? `It links to a missing member, “${missingMemberId}”.` : null;
+}
+
+function findCycle({ steps }: Project): string | null {
+  const hasCycle = sortTopologically(steps).length < steps.length;
+  return hasCycle ? 'Its steps wait for each other in a loop.' : null;
+}
+
+function findDuplicateRecord({ runRecords }: Project): string | null {
+  const stepId = findDuplicate(
+    runRecords.flatMap((record) => (record.rework === null ? (record.stepId ?? []) : [])),
+  );
+  return stepId === undefined ? null : `The step “${stepId}” has two current records.`;
+}
+
+function findStepViolation(project: Project, step: Step): string | null {
+  const { title, startedAt, finishedAt } = step;
+  if (findDuplicate(step.predecessorIds)) return `“${title}” follows the same step twice.`;
+  if (step.kind === 'delay') {
+    const hasWorkFields = step.assigneeId !== null || startedAt !== null;
+    return hasWorkFields ? `The wait “${title}” has an assignee or a start time.` : null;
+  }
+  if (startedAt === null)
+    return finishedAt === null ? null : `“${title}” finished without a start.`;
+  if (finishedAt !== null && finishedAt < startedAt) return `“${title}” finished before its start.`;
+
+  const openStep = findBlockingPredecessor(project, step, startedAt);
+  return openStep ? `“${title}” started before “${openStep.title}” was done.` : null;
+}
+
+/** The first inconsistency, as a sentence about the project. It does not depend on the clock. */
+export function findInvariantViolation(project: Project): string | null {
+  return (
+    findLimitViolation(project) ??
+    findDuplicateId(project) ??
+    findDanglingId(project) ??
+    findCycle(project) ??
+    findDuplicateRecord(project) ??
+    project.steps.map((step) => findStepViolation(project, step)).find(Boolean) ??
+    null
+  );
+}

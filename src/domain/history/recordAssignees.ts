@@ -1,0 +1,47 @@
+import { groupBy } from '../groupBy';
+import { memoizeByIdentity } from '../memoize';
+import { findMember } from '../model/lookups';
+import type { Project, RunRecord } from '../model/project';
+import { getNameKey } from '../text';
+
+/** A person across projects. Members whose names have the same `nameKey` are one person. */
+export interface RecordAssignee {
+  nameKey: string;
+  name: string;
+  /** Null after the member was deleted. */
+  color: string | null;
+}
+
+/** The assignee under their current name, or under the recorded name after deletion. */
+export function findRecordAssignee(project: Project, record: RunRecord): RecordAssignee | null {
+  const member = findMember(project, record.assigneeId);
+  const name = member?.name ?? record.assigneeName;
+  return name === null ? null : { nameKey: getNameKey(name), name, color: member?.color ?? null };
+}
+
+/** The project's records by the assignee's name key. Unassigned records are left out. */
+export const indexRecordsByAssignee = memoizeByIdentity((project: Project) => {
+  const index = new Map<string, { assignee: RecordAssignee; records: RunRecord[] }>();
+  // Grouping first normalizes each name once instead of once per record.
+  const groups = groupBy(project.runRecords, (record) => record.assigneeId ?? record.assigneeName);
+  for (const records of groups.values()) {
+    const assignee = findRecordAssignee(project, records[0]);
+    if (!assignee) continue;
+    const indexedRecords = index.get(assignee.nameKey)?.records ?? [];
+    index.set(assignee.nameKey, { assignee, records: [...indexedRecords, ...records] });
+  }
+  return index;
+});
+
+/** Everyone with a record in `projects`, once each, in alphabetical order. */
+export function listRecordAssignees(projects: readonly Project[]): RecordAssignee[] {
+  const assigneesByNameKey = new Map<string, RecordAssignee>();
+  for (const project of projects) {
+    for (const [nameKey, { assignee }] of indexRecordsByAssignee(project)) {
+      if (!assigneesByNameKey.get(nameKey)?.color) assigneesByNameKey.set(nameKey, assignee);
+    }
+  }
+  return [...assigneesByNameKey.values()].sort((first, second) =>
+    first.nameKey < second.nameKey ? -1 : 1,
+  );
+}

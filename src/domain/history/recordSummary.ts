@@ -1,0 +1,38 @@
+import { memoizeByIdentity } from '../memoize';
+import { isRecordLate } from '../model/lookups';
+import type { Project, RunRecord } from '../model/project';
+import type { Instant } from '../time';
+
+export interface RecordSummary {
+  recordCount: number;
+  lateCount: number;
+  estHours: number;
+  actualHours: number;
+  /** -Infinity when there are no records. */
+  lastFinishedAt: Instant;
+}
+
+export const summarizeRecords = memoizeByIdentity(
+  (records: readonly RunRecord[]): RecordSummary => {
+    let lateCount = 0;
+    let estHours = 0;
+    let actualHours = 0;
+    let lastFinishedAt = -Infinity;
+    for (const record of records) {
+      if (isRecordLate(record)) lateCount++;
+      estHours += record.estHours;
+      actualHours += record.actualHours;
+      if (record.finishedAt > lastFinishedAt) lastFinishedAt = record.finishedAt;
+    }
+    return { recordCount: records.length, lateCount, estHours, actualHours, lastFinishedAt };
+  },
+);
+
+/** The projects that have records, starting with the one that finished a step last. */
+export function getRecordedProjects(projects: readonly Project[]): Project[] {
+  return projects
+    .filter((project) => project.runRecords.length > 0)
+    .map((project) => ({ project, sortKey: summarizeRecords(project.runRecords).lastFinishedAt }))
+    .sort((first, second) => second.sortKey - first.sortKey)
+    .map(({ project }) => project);
+}

@@ -1,0 +1,66 @@
+import type { ExampleProcess } from './types';
+
+export const KITCHEN_REFIT: ExampleProcess = {
+  id: 'kitchen-refit',
+  name: 'Kitchen refit',
+  summary: 'Four trades on weekdays, with drying and delivery waits',
+  memberNames: ['Theo', 'Ravi', 'Noor', 'Ines'],
+  workingHours: { weekdays: [1, 2, 3, 4, 5], startMinute: 9 * 60, endMinute: 17 * 60 },
+  resourceLeveling: true,
+  steps: [
+    {
+      title: 'Measure and order units',
+      assignee: 'Theo',
+      estHours: 3,
+      after: [],
+      notes: 'Measure each wall at floor, worktop and ceiling height.',
+    },
+    { title: 'Units on order', assignee: null, estHours: 168, after: ['Measure and order units'] },
+    {
+      title: 'Strip out old kitchen',
+      assignee: 'Theo',
+      estHours: 8,
+      after: ['Measure and order units'],
+    },
+    { title: 'Run new pipes', assignee: 'Ravi', estHours: 6, after: ['Strip out old kitchen'] },
+    {
+      title: 'Run new cables',
+      assignee: 'Noor',
+      estHours: 8,
+      after: ['Strip out old kitchen'],
+      notes: 'Photograph the cable runs before they are covered.',
+    },
+    {
+      title: 'Plaster walls',
+      assignee: 'Ines',
+      estHours: 8,
+      after: ['Run new pipes', 'Run new cables'],
+    },
+    { title: 'Plaster dries', assignee: null, estHours: 72, after: ['Plaster walls'] },
+    { title: 'Paint walls and ceiling', assignee: 'Ines', estHours: 6, after: ['Plaster dries'] },
+    { title: 'Lay floor', assignee: 'Ines', estHours: 8, after: ['Plaster dries'] },
+    {
+      title: 'Fit cabinets',
+      assignee: 'Theo',
+      estHours: 16,
+      after: ['Units on order', 'Paint walls and ceiling', 'Lay floor'],
+    },
+    { title: 'Fit worktop', assignee: 'Theo', estHours: 5, after: ['Fit cabinets'] },
+    { title: 'Connect sink and dishwasher', assignee: 'Ravi', estHours: 3, after: ['Fit worktop'] },
+    { title: 'Tile splashback', assignee: 'Ines', estHours: 5, after: ['Fit worktop'] },
+    { title: 'Tile adhesive sets', assignee: null, estHours: 24, after: ['Tile splashback'] },
+    { title: 'Grout and seal', assignee: 'Ines', estHours: 2, after: ['Tile adhesive sets'] },
+    {
+      title: 'Connect sockets, hob and oven',
+      assignee: 'Noor',
+      estHours: 4,
+      after: ['Grout and seal'],
+    },
+    {
+      title: 'Walk through with the client',
+      assignee: 'Theo',
+      estHours: 1,
+      after: ['Connect sink and dishwasher', 'Connect sockets, hob and oven'],
+    },
+  ],
+};

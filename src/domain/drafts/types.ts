@@ -25,6 +25,8 @@ export interface Draft {
    * such an id keeps that stored step. A pasted list has none.
    */
   storedStepIdsByDraftId?: ReadonlyMap<string, string>;
+  /** Text for the user about the parts of the source that the parser left out. */
+  warnings?: string[];
 }
 
 export type ApplyMode = 'replace' | 'append';

@@ -1,0 +1,57 @@
+import { parseDuration } from '../../parseDuration';
+import { createFailure, createSuccess, type Result } from '../../result';
+import { formatRowLabel, quoteText } from '../draftErrors';
+import type { StepDraft } from '../types';
+import type { ColumnIndexes, Field } from './columns';
+
+export interface TableRow {
+  cells: string[];
+  sourceRow: number;
+}
+
+/** What people and exports write for "no value". */
+const PLACEHOLDER = /^(?:[-–—?]*|#?n\/a|none|null|tbd|unassigned)$/i;
+const BARE_NUMBER = /^[\d.,]+$/;
+
+/** A bare number takes its unit from the header, as in "Duration (min)". */
+function parseEstimate(cell: string, header: string): Result<number> {
+  if (!BARE_NUMBER.test(cell)) return parseDuration(cell);
+  if (/\b(?:d|days?|weeks?)\b/i.test(header)) {
+    return createFailure(`The column ${quoteText(header)} is not in hours. Convert it to hours.`);
+  }
+  return parseDuration(/\b(?:m|mins?|minutes)\b/i.test(header) ? `${cell}m` : cell);
+}
+
+export function parseTableRow(
+  { cells, sourceRow }: TableRow,
+  headers: string[],
+  columnIndexes: ColumnIndexes,
+): Result<StepDraft> {
+  function getCell(field: Field, row = cells): string {
+    return row[columnIndexes[field] ?? -1] ?? '';
+  }
+
+  function getValue(field: Field): string | undefined {
+    return PLACEHOLDER.test(getCell(field)) ? undefined : getCell(field);
+  }
+
+  const after = getValue('after');
+  const step: StepDraft = {
+    id: getValue('id'),
+    title: getCell('title'),
+    kind: /^(?:wait|delay)$/i.test(getCell('kind')) ? 'delay' : undefined,
+    assignee: getValue('assignee'),
+    after: columnIndexes.after === undefined ? undefined : after === undefined ? [] : [after],
+    notes: getValue('notes'),
+    sourceRow,
+  };
+
+  const estimate = getValue('hours');
+  if (estimate === undefined) return createSuccess(step);
+  const estHours = parseEstimate(estimate, getCell('hours', headers));
+  return estHours.ok
+    ? createSuccess({ ...step, estHours: estHours.value })
+    : createFailure(
+        `${formatRowLabel(step)}: can’t use ${quoteText(estimate)} as the estimate. ${estHours.error}`,
+      );
+}

@@ -28,3 +28,8 @@ export interface FileSystem {
   /** Removes a file or a whole directory. A missing path is not an error. */
   removePath(path: string): Promise<void>;
 }
+
+/** Resolves a stored path against the current documents directory. */
+export function getAbsolutePath(fileSystem: FileSystem, relativePath: string): string {
+  return `${fileSystem.getDocumentsDirectory()}/${relativePath}`;
+}

@@ -1,7 +1,15 @@
 const FILE_SCHEME = 'file://';
 
+/** Also encodes `!'*~`, since Android finds no MIME type for a URI that contains one. */
+function encodeSegment(segment: string): string {
+  return encodeURIComponent(segment).replace(
+    /[!'*~]/g,
+    (character) => `%${character.charCodeAt(0).toString(16).toUpperCase()}`,
+  );
+}
+
 export function convertPathToUri(path: string): string {
-  return FILE_SCHEME + path.split('/').map(encodeURIComponent).join('/');
+  return FILE_SCHEME + path.split('/').map(encodeSegment).join('/');
 }
 
 /** The pickers percent-encode their URIs, and the file system library does not decode them. */

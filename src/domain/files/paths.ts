@@ -19,7 +19,7 @@ export function splitFileName(fileName: string): { baseName: string; extension: 
   return { baseName, extension };
 }
 
-function joinFileName(baseName: string, extension: string): string {
+export function joinFileName(baseName: string, extension: string): string {
   return extension === '' ? baseName : `${baseName}.${extension}`;
 }
 

@@ -24,8 +24,9 @@ function createOffsetReader(timeZone: string) {
     const cachedOffset = offsetsByInstant.get(instant);
     if (cachedOffset !== undefined) return cachedOffset;
     const fields = format.format(instant).split(/\D+/).map(Number);
-    const [month = NaN, day, year = NaN, hour, minute] = fields;
-    const offset = Date.UTC(year, month - 1, day, hour, minute) - instant;
+    const [month = NaN, day, year = NaN, hour = NaN, minute] = fields;
+    // Hermes on Android asks ICU for the 1 to 24 hour cycle, whatever `hourCycle` says.
+    const offset = Date.UTC(year, month - 1, day, hour % 24, minute) - instant;
     offsetsByInstant.set(instant, offset);
     return offset;
   };

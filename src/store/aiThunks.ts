@@ -34,8 +34,8 @@ export function sendChatMessage(
     if (!project || !hasConsent) return createFailure<AiError>({ kind: 'cancelled' });
 
     const history: ChatTurn[] = [...project.chatMessages, { role: 'user', text }];
-    const provider = services.aiProviders[aiProviderId];
-    const reply = await provider.send(history, getPromptSteps(project), { model, signal });
+    const steps = getPromptSteps(project, services.clock.getNow());
+    const reply = await services.aiProviders[aiProviderId].send(history, steps, { model, signal });
     if (reply.ok) {
       // Reads the project again: it may have been edited or deleted during the request.
       dispatch(

@@ -1,5 +1,6 @@
 import { MAX_EST_HOURS, MAX_LENGTH, MIN_EST_HOURS } from '../limits';
 import type { ChatMessage } from '../model/project';
+import type { StepStatus } from '../schedule/types';
 
 export type ChatTurn = Pick<ChatMessage, 'role' | 'text'>;
 
@@ -10,8 +11,7 @@ export interface PromptStep {
   assignee: string | null;
   estHours: number;
   isWait: boolean;
-  isStarted: boolean;
-  isDone: boolean;
+  status: StepStatus;
   after: string[];
 }
 
@@ -36,7 +36,7 @@ Reply with a JSON object that has "message" and "steps".
 - "isWait" is true for time that passes without anyone working, such as delivery or drying. A wait has no assignee.
 - "after" lists the ids of the steps in your reply that must finish first. Steps that can run in parallel do not list each other. Never form a cycle.
 - When you insert or delete a step, update "after" on the steps that follow it.
-- Keep started and done steps unless asked otherwise, and never put one after a step that is not done.`;
+- Keep steps whose "status" is "in_progress" or "done" unless asked otherwise, and never put one after a step that is not done.`;
 
 /** Uses only the JSON Schema keywords that both providers accept. */
 export const REPLY_JSON_SCHEMA = {

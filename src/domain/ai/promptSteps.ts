@@ -1,6 +1,8 @@
 import { memoizeByIdentity } from '../memoize';
 import { findMember } from '../model/lookups';
 import type { Project, Step } from '../model/project';
+import { getSchedule } from '../schedule/getSchedule';
+import type { Instant } from '../time';
 import type { PromptStep } from './prompt';
 
 /** The last 10 digits of a UUID are 40 random bits, at about a quarter of its token count. */
@@ -25,17 +27,16 @@ export const getAliasesByStepId = memoizeByIdentity((steps: readonly Step[]) => 
 });
 
 /** The only project data that leaves the device with a message. The consent sheet lists it. */
-export function getPromptSteps(project: Project): PromptStep[] {
+export function getPromptSteps(project: Project, now: Instant): PromptStep[] {
   const aliasesByStepId = getAliasesByStepId(project.steps);
   const getAlias = (stepId: string) => aliasesByStepId.get(stepId) ?? stepId;
-  return project.steps.map((step) => ({
+  return getSchedule(project, now).steps.map(({ step, status }) => ({
     id: getAlias(step.id),
     title: step.title,
     assignee: findMember(project, step.assigneeId)?.name ?? null,
     estHours: step.estHours,
     isWait: step.kind === 'delay',
-    isStarted: step.startedAt !== null,
-    isDone: step.finishedAt !== null,
+    status,
     after: step.predecessorIds.map(getAlias),
   }));
 }

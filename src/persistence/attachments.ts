@@ -1,23 +1,16 @@
 import { ATTACHMENTS_DIRECTORY, getProjectDirectory } from '../domain/files/paths';
 import type { Project } from '../domain/model/project';
-import type { FileEntry, FileSystem } from '../services/fileSystem';
-
-export function resolvePath(fileSystem: FileSystem, relativePath: string): string {
-  return `${fileSystem.getDocumentsDirectory()}/${relativePath}`;
-}
+import { getAbsolutePath, type FileEntry, type FileSystem } from '../services/fileSystem';
 
 /** Every attachment on disk, by its path relative to the documents directory. */
 export async function listAttachments(fileSystem: FileSystem): Promise<FileEntry[]> {
-  const entries = await fileSystem.listFiles(resolvePath(fileSystem, ATTACHMENTS_DIRECTORY));
-  // iOS can list a directory under its `/private` alias, so the prefix is not compared.
-  return entries.map(({ path, sizeBytes }) => ({
-    path: path.slice(path.lastIndexOf(`/${ATTACHMENTS_DIRECTORY}/`) + 1),
-    sizeBytes,
-  }));
+  const entries = await fileSystem.listFiles(getAbsolutePath(fileSystem, ATTACHMENTS_DIRECTORY));
+  const prefixLength = getAbsolutePath(fileSystem, '').length;
+  return entries.map(({ path, sizeBytes }) => ({ path: path.slice(prefixLength), sizeBytes }));
 }
 
 export function removeProjectFiles(fileSystem: FileSystem, projectId: string): Promise<void> {
-  return fileSystem.removePath(resolvePath(fileSystem, getProjectDirectory(projectId)));
+  return fileSystem.removePath(getAbsolutePath(fileSystem, getProjectDirectory(projectId)));
 }
 
 /** Removes the attachments that no record of `projects` refers to, except in exempt projects. */
@@ -35,6 +28,6 @@ export async function removeOrphanFiles(
     if (referencedPaths.has(path) || exemptPrefixes.some((prefix) => path.startsWith(prefix))) {
       continue;
     }
-    await fileSystem.removePath(resolvePath(fileSystem, path));
+    await fileSystem.removePath(getAbsolutePath(fileSystem, path));
   }
 }

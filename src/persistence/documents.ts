@@ -30,6 +30,5 @@ export function removeTombstone(storage: ReplicatedStorage, projectId: string): 
   const key = getProjectKey(projectId);
   const [text] = readCopies(storage, key);
   if (text === undefined || parseEnvelope(text)?.data !== null) return;
-  removeCopies(storage, getStagedKey(projectId));
-  removeCopies(storage, key);
+  if (removeCopies(storage, getStagedKey(projectId))) removeCopies(storage, key);
 }

@@ -8,7 +8,7 @@ import { extractProjectIds, getProjectKey, PROJECT_KEY_PREFIX, SETTINGS_KEY } fr
 import { FORMAT_VERSION, migrateDocument } from './migrations';
 import { listKeys, readCopies, writeCopies } from './replication';
 import { selectLatestCopy, type UnreadableCause } from './selectLatestCopy';
-import { readUnappliedProjects } from './stagedRestore';
+import { readCommittedCopies } from './stagedRestore';
 
 export interface UnreadableProject {
   id: string;
@@ -57,7 +57,7 @@ function findProjectName(copies: readonly string[]): string | null {
 /** Reads every project, oldest first, and repairs each missing, outdated or damaged copy. */
 export function loadProjects(storage: ReplicatedStorage): LoadedProjects {
   const loaded: LoadedProjects = { projects: [], unreadableProjects: [], tombstoneIds: [] };
-  const stagedCopiesById = readUnappliedProjects(storage);
+  const stagedCopiesById = readCommittedCopies(storage);
   const storedIds = extractProjectIds(listKeys(storage), PROJECT_KEY_PREFIX);
 
   for (const id of new Set([...storedIds, ...stagedCopiesById.keys()])) {

@@ -21,6 +21,7 @@ export function hasMarker(storage: ReplicatedStorage, marker: Marker): boolean {
   return readCopies(storage, MARKER_KEY_PREFIX + marker).length > 0;
 }
 
-export function removeMarker(storage: ReplicatedStorage, marker: Marker): void {
-  removeCopies(storage, MARKER_KEY_PREFIX + marker);
+/** Returns whether the marker is now absent. */
+export function removeMarker(storage: ReplicatedStorage, marker: Marker): boolean {
+  return removeCopies(storage, MARKER_KEY_PREFIX + marker);
 }

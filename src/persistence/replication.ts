@@ -23,10 +23,18 @@ export function readCopies(storage: ReplicatedStorage, key: string): string[] {
   return copies.filter((text) => text !== undefined);
 }
 
-/** Removes the replica's copy first: left alone, an outdated one would pass for the latest. */
-export function removeCopies(storage: ReplicatedStorage, key: string): void {
-  storage.replica.removeKey(key);
-  storage.primary.removeKey(key);
+/**
+ * Returns whether both copies are gone; a removal is a write and can fail on a full disk.
+ * The replica's goes first: left alone, an outdated one would pass for the latest.
+ */
+export function removeCopies(storage: ReplicatedStorage, key: string): boolean {
+  try {
+    storage.replica.removeKey(key);
+    storage.primary.removeKey(key);
+    return true;
+  } catch {
+    return false;
+  }
 }
 
 /** The keys of either instance. */

@@ -11,7 +11,7 @@ function listStagedIds(storage: ReplicatedStorage): string[] {
 }
 
 /** The staged copies of a committed restore, by project id. Uncommitted ones do not count. */
-export function readUnappliedProjects(storage: ReplicatedStorage): Map<string, string[]> {
+export function readCommittedCopies(storage: ReplicatedStorage): Map<string, string[]> {
   const ids = hasMarker(storage, 'restoreCommitted') ? listStagedIds(storage) : [];
   return new Map(ids.map((id) => [id, readCopies(storage, getStagedKey(id))]));
 }
@@ -26,16 +26,16 @@ function applyStagedProject(storage: ReplicatedStorage, id: string, stagedCopies
 
 /**
  * Applies a committed restore or discards an uncommitted one. Returns false when the disk is full;
- * the remaining projects then load from their staged keys.
+ * committed projects then load from their staged keys.
  */
 export function settleRestore(storage: ReplicatedStorage): boolean {
-  for (const [id, stagedCopies] of readUnappliedProjects(storage)) {
+  for (const [id, stagedCopies] of readCommittedCopies(storage)) {
     if (!applyStagedProject(storage, id, stagedCopies)) return false;
-    removeCopies(storage, getStagedKey(id));
   }
-  removeMarker(storage, 'restoreCommitted');
-  for (const id of listStagedIds(storage)) removeCopies(storage, getStagedKey(id));
-  return true;
+  return (
+    removeMarker(storage, 'restoreCommitted') &&
+    listStagedIds(storage).every((id) => removeCopies(storage, getStagedKey(id)))
+  );
 }
 
 function stageProject(storage: ReplicatedStorage, project: Project): boolean {

@@ -1,51 +1,22 @@
-import { ATTACHMENTS_DIRECTORY } from '../../domain/files/paths';
-import { AI_PROVIDER_IDS, DEFAULT_SETTINGS } from '../../domain/model/settings';
+import { ATTACHMENTS_DIRECTORY, getProjectDirectory } from '../../domain/files/paths';
+import { DEFAULT_SETTINGS } from '../../domain/model/settings';
 import { createFailure, createSuccess, type Result } from '../../domain/result';
-import { removeOrphanFiles, removeProjectFiles, resolvePath } from '../../persistence/attachments';
-import { removeTombstone, saveTombstone } from '../../persistence/documents';
+import { getRestoreDirectory } from '../../persistence/backup/readBackup';
+import { saveTombstone } from '../../persistence/documents';
 import { erasePendingDocuments } from '../../persistence/eraseDocuments';
-import { enqueueFileTask } from '../../persistence/fileTaskQueue';
 import { loadProjects, loadSettings } from '../../persistence/loadDocuments';
-import { hasMarker, removeMarker, setMarker } from '../../persistence/markers';
+import { setMarker } from '../../persistence/markers';
 import { settleRestore } from '../../persistence/stagedRestore';
-import type { Services } from '../../services/services';
+import { getAbsolutePath } from '../../services/fileSystem';
 import { projectDeleted, projectsLoaded } from '../projectsSlice';
-import { selectProject, selectProjects } from '../selectors';
+import { selectProjects } from '../selectors';
 import { settingsLoaded } from '../settingsSlice';
+import { discardPath, removeTemporaryFiles } from '../temporaryFileThunks';
 import type { AppThunk } from '../types';
+import { cleanUpFiles, purgeDeletedProject, removeStaleApiKeys } from './cleanUpThunks';
 import { allDataDeleted, storageLoaded } from './storageSlice';
 
 const DELETE_FAILED_MESSAGE = 'Couldn’t delete. Free up some storage on this phone and try again.';
-
-/** The iOS keychain outlives the app, so its keys may belong to an earlier installation. */
-async function removeStaleApiKeys({ storage, secrets }: Services): Promise<void> {
-  if (hasMarker(storage, 'installed')) return;
-  await Promise.all(AI_PROVIDER_IDS.map((providerId) => secrets.removeApiKey(providerId)));
-  setMarker(storage, 'installed');
-}
-
-function cleanUpFiles(): AppThunk<Promise<void>> {
-  return (_dispatch, getState, { storage, fileSystem }) =>
-    enqueueFileTask(fileSystem, async () => {
-      const projects = selectProjects(getState());
-      const isErasing = hasMarker(storage, 'erasingFiles');
-      // Storage that loads empty may have been lost, and the files are then all that is left.
-      if (projects.length === 0 && !isErasing) return;
-      const unreadableIds = getState().storage.unreadableProjects.map(({ id }) => id);
-      await removeOrphanFiles(fileSystem, projects, unreadableIds);
-      removeMarker(storage, 'erasingFiles');
-    });
-}
-
-function purgeDeletedProject(projectId: string): AppThunk<Promise<void>> {
-  return (_dispatch, getState, { storage, fileSystem }) =>
-    enqueueFileTask(fileSystem, async () => {
-      const wasRestored = selectProject(getState(), projectId) !== undefined;
-      if (wasRestored) return;
-      await removeProjectFiles(fileSystem, projectId);
-      removeTombstone(storage, projectId);
-    });
-}
 
 /**
  * Loads the documents into the store before it returns. The promise resolves after the clean-up
@@ -53,7 +24,7 @@ function purgeDeletedProject(projectId: string): AppThunk<Promise<void>> {
  */
 export function loadStoredData(): AppThunk<Promise<boolean>> {
   return (dispatch, _getState, services) => {
-    const { storage } = services;
+    const { storage, fileSystem } = services;
     erasePendingDocuments(storage);
     settleRestore(storage);
     const { projects, unreadableProjects, tombstoneIds } = loadProjects(storage);
@@ -68,6 +39,8 @@ export function loadStoredData(): AppThunk<Promise<boolean>> {
       removeStaleApiKeys(services),
       ...tombstoneIds.map((projectId) => dispatch(purgeDeletedProject(projectId))),
       dispatch(cleanUpFiles()),
+      dispatch(removeTemporaryFiles()),
+      discardPath(fileSystem, getRestoreDirectory(fileSystem)),
     ]).then((results) => results.every(({ status }) => status === 'fulfilled'));
   };
 }
@@ -77,7 +50,7 @@ export function deleteProject(projectId: string): AppThunk<Promise<Result<null>>
   return async (dispatch, _getState, { storage, fileSystem }) => {
     if (!saveTombstone(storage, projectId)) {
       // Deleting is how users free a full disk, so the files make room for the tombstone.
-      await Promise.allSettled([removeProjectFiles(fileSystem, projectId)]);
+      await discardPath(fileSystem, getAbsolutePath(fileSystem, getProjectDirectory(projectId)));
       if (!saveTombstone(storage, projectId)) return createFailure(DELETE_FAILED_MESSAGE);
     }
     dispatch(projectDeleted(projectId));
@@ -88,14 +61,18 @@ export function deleteProject(projectId: string): AppThunk<Promise<Result<null>>
 }
 
 export function deleteAllData(): AppThunk<Promise<Result<null>>> {
-  return async (dispatch, _getState, { storage, fileSystem }) => {
+  return async (dispatch, getState, { storage, fileSystem }) => {
     if (!setMarker(storage, 'erasingDocuments')) {
-      const directory = resolvePath(fileSystem, ATTACHMENTS_DIRECTORY);
-      await Promise.allSettled([fileSystem.removePath(directory)]);
+      const directory = getAbsolutePath(fileSystem, ATTACHMENTS_DIRECTORY);
+      await discardPath(fileSystem, directory);
       if (!setMarker(storage, 'erasingDocuments')) return createFailure(DELETE_FAILED_MESSAGE);
     }
-    const isComplete = await dispatch(loadStoredData());
+    // With the marker set, loading erases: an interrupted delete resumes through the same code.
+    const cleanUp = dispatch(loadStoredData());
+    const hasRemainingProjects = selectProjects(getState()).length > 0;
+    const isComplete = await cleanUp;
     dispatch(allDataDeleted());
+    if (hasRemainingProjects) return createFailure(DELETE_FAILED_MESSAGE);
     return isComplete
       ? createSuccess(null)
       : createFailure(

@@ -55,8 +55,6 @@ export function duplicateProject(
         estHours: estHoursByStepId?.get(step.id) ?? step.estHours,
         predecessorIds: step.predecessorIds.map(getCopyId),
         earliestStartAt: shiftInstant(step.earliestStartAt, source.startAt, startAt),
-        // With a start in the past, a step is still not ready before the run exists.
-        unblockedAt: step.predecessorIds.length === 0 && context.now > startAt ? context.now : null,
       }),
     ),
   });

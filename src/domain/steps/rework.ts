@@ -88,10 +88,12 @@ export function findBlockingPredecessor(
   step: Step,
   startedAt: Instant,
 ): Step | undefined {
-  return getOpenWorkPredecessors(project, step).find(
-    ({ id }) =>
-      !project.runRecords.some(
-        ({ stepId, rework }) => stepId === id && rework !== null && rework.requestedAt >= startedAt,
-      ),
-  );
+  return getOpenWorkPredecessors(project, step).find(({ id }) => {
+    // Behind a delay step the order is unknown: the delay may have had a stored end at `startedAt`.
+    const minRequestedAt = step.predecessorIds.includes(id) ? startedAt : -Infinity;
+    return !project.runRecords.some(
+      ({ stepId, rework }) =>
+        stepId === id && rework !== null && rework.requestedAt >= minRequestedAt,
+    );
+  });
 }

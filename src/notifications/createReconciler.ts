@@ -61,7 +61,9 @@ export function createReconciler(
     const status = await permissions.getStatus('notifications');
     const shouldPrompt =
       status === 'undetermined' &&
-      changes.some(({ project, event }) => isPermissionUseful(project, event, getState()));
+      changes.some(({ project, event }) =>
+        isPermissionUseful(project, event, getState(), clock.getNow()),
+      );
     const answer = shouldPrompt ? await permissions.requestPermission('notifications') : status;
     return answer === 'granted';
   }

@@ -1,5 +1,5 @@
 import Papa from 'papaparse';
-import { findMember, isRecordLate } from '../model/lookups';
+import { isRecordLate } from '../model/lookups';
 import { MINUTE_MS, type Instant } from '../time';
 import type { HistoryEntry } from './historyEntries';
 
@@ -19,8 +19,7 @@ function roundHours(hours: number): number {
 const COLUMNS: Record<string, (entry: HistoryEntry) => string | number | null | undefined> = {
   Project: ({ project }) => project.name,
   Step: ({ record }) => record.stepTitle,
-  Member: ({ project, record }) =>
-    findMember(project, record.assigneeId)?.name ?? record.assigneeName,
+  Member: ({ record }) => record.assigneeName,
   Started: ({ record }) => formatLocalTime(record.startedAt),
   Finished: ({ record }) => formatLocalTime(record.finishedAt),
   'Planned hours': ({ record }) => roundHours(record.estHours),

@@ -12,18 +12,18 @@ export interface RecordAssignee {
   color: string | null;
 }
 
-/** The assignee under their current name, or under the recorded name after deletion. */
 export function findRecordAssignee(project: Project, record: RunRecord): RecordAssignee | null {
-  const member = findMember(project, record.assigneeId);
-  const name = member?.name ?? record.assigneeName;
-  return name === null ? null : { nameKey: getNameKey(name), name, color: member?.color ?? null };
+  const name = record.assigneeName;
+  if (name === null) return null;
+  const color = findMember(project, record.assigneeId)?.color ?? null;
+  return { nameKey: getNameKey(name), name, color };
 }
 
 /** The project's records by the assignee's name key. Unassigned records are left out. */
 export const indexRecordsByAssignee = memoizeByIdentity((project: Project) => {
   const index = new Map<string, { assignee: RecordAssignee; records: RunRecord[] }>();
   // Grouping first normalizes each name once instead of once per record.
-  const groups = groupBy(project.runRecords, (record) => record.assigneeId ?? record.assigneeName);
+  const groups = groupBy(project.runRecords, (record) => record.assigneeName);
   for (const records of groups.values()) {
     const assignee = findRecordAssignee(project, records[0]);
     if (!assignee) continue;

@@ -2,7 +2,7 @@ import { groupBy } from '../groupBy';
 import { memoizeByIdentity } from '../memoize';
 import type { Project } from '../model/project';
 import { getSum } from '../statistics';
-import { findRecordAssignee } from './recordAssignees';
+import { getNameKey } from '../text';
 
 /** A shorter record means that Start and Finish were tapped together, so it measures nothing. */
 const MIN_MEASURED_HOURS = 1 / 60;
@@ -29,7 +29,7 @@ export const getStepOutcomes = memoizeByIdentity((project: Project): StepOutcome
       projectId: project.id,
       lineageId: lastAttempt.lineageId,
       stepTitle: lastAttempt.stepTitle,
-      assigneeNameKey: findRecordAssignee(project, lastAttempt)?.nameKey ?? null,
+      assigneeNameKey: lastAttempt.assigneeName && getNameKey(lastAttempt.assigneeName),
       estHours: lastAttempt.estHours,
       actualHours: getSum(attempts.map((attempt) => attempt.actualHours)),
       queueHours: getSum(attempts.map((attempt) => attempt.queueHours)),

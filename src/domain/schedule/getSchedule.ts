@@ -1,20 +1,12 @@
-import { addWorkingHours, getWorkingHoursBetween } from '../calendar/workingTime';
+import { getWorkingHoursBetween } from '../calendar/workingTime';
 import type { Project, WorkCalendar } from '../model/project';
 import type { Instant } from '../time';
 import { getLatestEnd, runForwardPass } from './forwardPass';
 import { getStartDeadlines } from './lateness';
 import { memoizeByProject } from './memoizeByProject';
 import { createPlanNodes, hasActualTime, type PlanNode } from './planNode';
-import { getActiveSince, getRunningHours, getSpentHours } from './spentHours';
+import { getEstimateDeadline, getRunningHours, getSpentHours } from './spentHours';
 import type { Schedule, ScheduledStep } from './types';
-
-/** When the estimate of an in-progress work step runs out; null for any other step. */
-function getFinishDeadline(calendar: WorkCalendar | null, { step, status }: PlanNode) {
-  const activeSince = getActiveSince(step);
-  if (status !== 'in_progress' || activeSince === null) return null;
-  const unspentHours = step.estHours - (step.resumption?.priorHours ?? 0);
-  return addWorkingHours(calendar, activeSince, unspentHours, [activeSince]);
-}
 
 function getHoursSoFar(calendar: WorkCalendar | null, node: PlanNode, now: Instant): number {
   const { step, status, readyAt, end } = node;
@@ -36,7 +28,8 @@ function createScheduledStep(
   const { step, status, start, end } = node;
   // After a rework request, a predecessor can end later than this step's stored start.
   const readyAt = hasActualTime(step) ? Math.min(node.readyAt, start) : node.readyAt;
-  const finishDeadline = getFinishDeadline(project.calendar, node);
+  const finishDeadline =
+    status === 'in_progress' ? getEstimateDeadline(project.calendar, step) : null;
   const lateAt = project.isArchived ? null : (finishDeadline ?? startDeadline);
   return {
     step,

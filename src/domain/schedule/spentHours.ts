@@ -1,4 +1,4 @@
-import { getWorkingHoursBetween } from '../calendar/workingTime';
+import { addWorkingHours, getWorkingHoursBetween } from '../calendar/workingTime';
 import type { Step, WorkCalendar } from '../model/project';
 import type { Instant } from '../time';
 
@@ -23,4 +23,13 @@ export function getSpentHours(calendar: WorkCalendar | null, step: Step, finishe
 /** The hours of a work step that is still open at `now`, which does not extend the working day. */
 export function getRunningHours(calendar: WorkCalendar | null, step: Step, now: Instant) {
   return sumHours(calendar, step, now, false);
+}
+
+/** When the estimate of a started work step runs out, or ran out; null for an unstarted step. */
+export function getEstimateDeadline(calendar: WorkCalendar | null, step: Step): Instant | null {
+  const activeSince = getActiveSince(step);
+  if (activeSince === null) return null;
+  const unspentHours = step.estHours - (step.resumption?.priorHours ?? 0);
+  const activityTimes = step.finishedAt === null ? [activeSince] : [activeSince, step.finishedAt];
+  return addWorkingHours(calendar, activeSince, unspentHours, activityTimes);
 }

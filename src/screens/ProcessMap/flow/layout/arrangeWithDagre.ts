@@ -1,0 +1,35 @@
+import { Graph, layout, type EdgeLabel, type GraphLabel, type NodeLabel } from '@dagrejs/dagre';
+import type { GraphNode } from '../../../../domain/stepGraph';
+import { COLUMN_GAP, NODE_HEIGHT } from './dimensions';
+import type { Arrangement } from './types';
+
+/** The default ranker gives the shortest edges, and takes twice as long above this count. */
+const MAX_OPTIMAL_RANKER_NODE_COUNT = 60;
+
+/** Minimizes edge crossings and keeps chains straight. */
+export function arrangeWithDagre(steps: readonly GraphNode[], nodeWidth: number): Arrangement {
+  const graph = new Graph<GraphLabel, NodeLabel, EdgeLabel>().setGraph({
+    nodesep: COLUMN_GAP,
+    edgesep: COLUMN_GAP,
+    ranker: steps.length <= MAX_OPTIMAL_RANKER_NODE_COUNT ? 'network-simplex' : 'tight-tree',
+  });
+  for (const { id } of steps) graph.setNode(id, { width: nodeWidth, height: NODE_HEIGHT });
+  for (const { id, predecessorIds } of steps) {
+    for (const predecessorId of predecessorIds) graph.setEdge(predecessorId, id, {});
+  }
+
+  layout(graph);
+
+  const rowYs = [...new Set(steps.map(({ id }) => graph.node(id).y ?? 0))].sort((a, b) => a - b);
+  return {
+    nodes: steps.map(({ id }) => {
+      const { x = 0, y = 0 } = graph.node(id);
+      return { id, rowIndex: rowYs.indexOf(y), centerX: x };
+    }),
+    edges: graph.edges().map((edge) => {
+      const bends = graph.edge(edge).points?.slice(1, -1) ?? [];
+      const laneXs = bends.filter(({ y }) => rowYs.includes(y)).map(({ x }) => x);
+      return { sourceId: edge.v, targetId: edge.w, laneXs };
+    }),
+  };
+}

@@ -1,0 +1,73 @@
+import { sortTopologically, type GraphNode } from '../../../../domain/stepGraph';
+import { arrangeInGrid } from './arrangeInGrid';
+import { arrangeWithDagre } from './arrangeWithDagre';
+import { getNodeWidth, getRowGap, NODE_HEIGHT } from './dimensions';
+import { routeEdge } from './routeEdge';
+import type { Arrangement, FlowLayout } from './types';
+
+/** Dagre's time grows faster than these: up to them it blocks for about half a second, once. */
+const MAX_DAGRE_NODE_COUNT = 150;
+const MAX_DAGRE_SEGMENT_COUNT = 600;
+/** Dagre does not wrap a layer. */
+const MAX_DAGRE_COLUMN_COUNT = 30;
+
+/** Puts each step one layer below its deepest predecessor, and counts the layers that edges span. */
+function assignLayers(steps: readonly GraphNode[]) {
+  const layers: GraphNode[][] = [];
+  const depthsById = new Map<string, number>();
+  let segmentCount = 0;
+  for (const step of sortTopologically(steps)) {
+    const predecessorDepths = step.predecessorIds.map((id) => depthsById.get(id) ?? 0);
+    const depth = Math.max(-1, ...predecessorDepths) + 1;
+    depthsById.set(step.id, depth);
+    (layers[depth] ??= []).push(step);
+    for (const predecessorDepth of predecessorDepths) segmentCount += depth - predecessorDepth;
+  }
+  return { layers, segmentCount };
+}
+
+function createLayout(arrangement: Arrangement, nodeWidth: number, rowGap: number): FlowLayout {
+  let left = Infinity;
+  let right = -Infinity;
+  for (const { centerX } of arrangement.nodes) {
+    left = Math.min(left, centerX - nodeWidth / 2);
+    right = Math.max(right, centerX + nodeWidth / 2);
+  }
+  for (const { laneXs } of arrangement.edges) {
+    left = Math.min(left, ...laneXs);
+    right = Math.max(right, ...laneXs);
+  }
+
+  const nodes = arrangement.nodes
+    .map(({ id, rowIndex, centerX }) => ({
+      id,
+      x: Math.round(centerX - nodeWidth / 2 - left),
+      y: rowIndex * (NODE_HEIGHT + rowGap),
+      width: nodeWidth,
+      height: NODE_HEIGHT,
+    }))
+    .sort((first, second) => first.y - second.y || first.x - second.x);
+  const nodesById = new Map(nodes.map((node) => [node.id, node]));
+  const edges = arrangement.edges.flatMap(({ sourceId, targetId, laneXs }) => {
+    const source = nodesById.get(sourceId);
+    const target = nodesById.get(targetId);
+    const shiftedXs = laneXs.map((x) => Math.round(x - left));
+    return source && target ? routeEdge(source, target, shiftedXs, rowGap) : [];
+  });
+  return { nodes, edges, width: right - left, height: (nodes.at(-1)?.y ?? 0) + NODE_HEIGHT };
+}
+
+/** A top-to-bottom layout of `steps`, which must not be empty. */
+export function layOutFlow(steps: readonly GraphNode[]): FlowLayout {
+  const { layers, segmentCount } = assignLayers(steps);
+  const columnCount = Math.max(...layers.map((layer) => layer.length));
+  const nodeWidth = getNodeWidth(columnCount);
+  const fitsDagre =
+    steps.length <= MAX_DAGRE_NODE_COUNT &&
+    segmentCount <= MAX_DAGRE_SEGMENT_COUNT &&
+    columnCount <= MAX_DAGRE_COLUMN_COUNT;
+  const arrangement = fitsDagre
+    ? arrangeWithDagre(steps, nodeWidth)
+    : arrangeInGrid(layers, nodeWidth);
+  return createLayout(arrangement, nodeWidth, getRowGap(columnCount));
+}

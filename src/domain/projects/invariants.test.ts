@@ -53,6 +53,11 @@ test.each([
     '“C” started before “A” was done.',
     { steps: buildSteps('a:1 w:1:a c:1:w', { w: { kind: 'delay' }, c: STARTED }) },
   ],
+  ['“A” is longer than 999 hours.', { steps: buildSteps('a:1e300') }],
+  [
+    'Its time zone, “Mars/Olympus”, isn’t known on this phone.',
+    { calendar: { timeZone: 'Mars/Olympus' } },
+  ],
   ['It has more than 500 steps.', { steps: Array(501).fill(buildStep()) }],
   ['It has more than 100 members.', { members: Array(101).fill(buildMember()) }],
 ])('reports: %s', (expectedViolation, fields) => {

@@ -1,4 +1,5 @@
-import { MAX_MEMBER_COUNT, MAX_STEP_COUNT } from '../limits';
+import { convertToWallTime } from '../calendar/timeZone';
+import { MAX_EST_HOURS, MAX_MEMBER_COUNT, MAX_STEP_COUNT } from '../limits';
 import type { Project, Step } from '../model/project';
 import { sortTopologically } from '../stepGraph';
 import { findBlockingPredecessor } from '../steps/rework';
@@ -16,6 +17,17 @@ function findLimitViolation({ steps, members }: Project): string | null {
   if (steps.length > MAX_STEP_COUNT) return `It has more than ${MAX_STEP_COUNT} steps.`;
   if (members.length > MAX_MEMBER_COUNT) return `It has more than ${MAX_MEMBER_COUNT} members.`;
   return null;
+}
+
+function findUnknownTimeZone({ calendar }: Project): string | null {
+  if (calendar === null) return null;
+  try {
+    // Intl throws a RangeError for an unknown `timeZone`.
+    convertToWallTime(calendar.timeZone, 0);
+    return null;
+  } catch {
+    return `Its time zone, “${calendar.timeZone}”, isn’t known on this phone.`;
+  }
 }
 
 function findDuplicateId(project: Project): string | null {
@@ -65,6 +77,7 @@ function findDuplicateRecord({ runRecords }: Project): string | null {
 
 function findStepViolation(project: Project, step: Step): string | null {
   const { title, startedAt, finishedAt } = step;
+  if (step.estHours > MAX_EST_HOURS) return `“${title}” is longer than ${MAX_EST_HOURS} hours.`;
   if (findDuplicate(step.predecessorIds)) return `“${title}” follows the same step twice.`;
   if (step.kind === 'delay') {
     const hasWorkFields = step.assigneeId !== null || startedAt !== null;
@@ -82,6 +95,7 @@ function findStepViolation(project: Project, step: Step): string | null {
 export function findInvariantViolation(project: Project): string | null {
   return (
     findLimitViolation(project) ??
+    findUnknownTimeZone(project) ??
     findDuplicateId(project) ??
     findDanglingId(project) ??
     findCycle(project) ??

@@ -20,7 +20,11 @@ function removeDanglingLinks(project: Project): Project {
 }
 
 /** Existing links are exempt, since a rework request may have reopened their predecessor. */
-function findNewLinkError(previous: Project, current: Project, now: Instant): string | undefined {
+export function findNewLinkError(
+  previous: Project,
+  current: Project,
+  now: Instant,
+): string | undefined {
   const previousSchedule = getSchedule(previous, now);
   for (const step of current.steps) {
     const previousStep = findStep(previous, step.id);
@@ -63,10 +67,12 @@ function updateRecord(project: Project, record: RunRecord): RunRecord {
   return step.title === record.stepTitle ? record : { ...record, stepTitle: step.title };
 }
 
-function removeDanglingWindows(project: Project, baseline: Baseline): Baseline {
+/** Null when none of the baseline's steps remains, so the next Start captures a new one. */
+function removeDanglingWindows(project: Project, baseline: Baseline): Baseline | null {
   const windows = Object.entries(baseline.windowsByStepId);
   const keptWindows = windows.filter(([stepId]) => findStep(project, stepId));
   if (keptWindows.length === windows.length) return baseline;
+  if (keptWindows.length === 0) return null;
   return { ...baseline, windowsByStepId: Object.fromEntries(keptWindows) };
 }
 

@@ -151,6 +151,7 @@ describe('updateStep', () => {
 
   test.each([
     ['a', { estHours: 3 }, 'This step is done, so its estimate can’t change.'],
+    ['b', { estHours: 1000 }, 'Use a duration from 15m to 999h.'],
     ['b', { kind: 'delay' }, 'This step has started, so its type can’t change.'],
     ['a', { predecessorIds: ['b'] }, 'These steps would wait for each other in a loop.'],
     ['b', { predecessorIds: ['x'] }, 'B has started, so it can’t come after X, which isn’t done.'],
@@ -209,6 +210,12 @@ describe('deleteStep', () => {
       files: [{ id: 'file', stepId: null }],
       comments: [],
     });
+  });
+
+  test('discards the baseline with the last of its steps', () => {
+    const source = runSteps(buildChain('a:1'), 'a 09:00');
+
+    expect(deleteStep(source, 'a', afternoonContext).value.baseline).toBeNull();
   });
 
   test('removes the step from the baseline', () => {

@@ -5,7 +5,7 @@ import type { Project } from '../model/project';
 import { createFailure, type Result } from '../result';
 import { getSchedule } from '../schedule/getSchedule';
 import { replaceSteps } from './replaceSteps';
-import { getLockedFields, type StepInput } from './stepInput';
+import { getLockedFields, validateEstimateRange, type StepInput } from './stepInput';
 import { patchStep, patchSteps, STEP_DELETED_FAILURE } from './stepPatches';
 import { hasRecordedProgress, isStepDone } from './stepProgress';
 
@@ -27,6 +27,8 @@ export function updateStep(
 ): Result<Project> {
   const step = findStep(project, stepId);
   if (!step) return STEP_DELETED_FAILURE;
+  const validEstimate = validateEstimateRange(input.estHours ?? step.estHours);
+  if (!validEstimate.ok) return validEstimate;
 
   const lockedFields = getLockedFields(project, step, context.now);
   for (const field of ['kind', 'estHours'] as const) {

@@ -28,7 +28,7 @@ export interface PredecessorOption {
   disabledReason: string | null;
 }
 
-const DEFAULT_EST_HOURS = 1;
+export const DEFAULT_EST_HOURS = 1;
 
 /** A null `step` gives the values for a new step, which follows the last one. */
 export function getStepFormValues(project: Project, step: Step | null): StepFormValues {
@@ -81,16 +81,18 @@ export function getPredecessorOptions(
     .filter((option) => option.step.id !== step?.id);
 }
 
+export function validateEstimateRange(hours: number): Result<number> {
+  if (hours >= MIN_EST_HOURS && hours <= MAX_EST_HOURS) return createSuccess(hours);
+  return createFailure(
+    `Use a duration from ${formatDuration(MIN_EST_HOURS)} to ${formatDuration(MAX_EST_HOURS)}.`,
+  );
+}
+
 function validateEstimate(text: string, step: Step | null): Result<number> {
   // The form shows whole minutes, so parsing untouched text could alter the stored estimate.
   if (step && text === formatDuration(step.estHours)) return createSuccess(step.estHours);
   const hours = parseDuration(text);
-  if (hours.ok && (hours.value < MIN_EST_HOURS || hours.value > MAX_EST_HOURS)) {
-    return createFailure(
-      `Use a duration from ${formatDuration(MIN_EST_HOURS)} to ${formatDuration(MAX_EST_HOURS)}.`,
-    );
-  }
-  return hours;
+  return hours.ok ? validateEstimateRange(hours.value) : hours;
 }
 
 function validatePredecessors(

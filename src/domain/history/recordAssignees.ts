@@ -4,18 +4,19 @@ import { findMember } from '../model/lookups';
 import type { Project, RunRecord } from '../model/project';
 import { getNameKey } from '../text';
 
+const DELETED_MEMBER_COLOR = '#8B8E9E';
+
 /** A person across projects. Members whose names have the same `nameKey` are one person. */
 export interface RecordAssignee {
   nameKey: string;
   name: string;
-  /** Null after the member was deleted. */
-  color: string | null;
+  color: string;
 }
 
 export function findRecordAssignee(project: Project, record: RunRecord): RecordAssignee | null {
   const name = record.assigneeName;
   if (name === null) return null;
-  const color = findMember(project, record.assigneeId)?.color ?? null;
+  const color = findMember(project, record.assigneeId)?.color ?? DELETED_MEMBER_COLOR;
   return { nameKey: getNameKey(name), name, color };
 }
 
@@ -38,7 +39,7 @@ export function listRecordAssignees(projects: readonly Project[]): RecordAssigne
   const assigneesByNameKey = new Map<string, RecordAssignee>();
   for (const project of projects) {
     for (const [nameKey, { assignee }] of indexRecordsByAssignee(project)) {
-      if (!assigneesByNameKey.get(nameKey)?.color) assigneesByNameKey.set(nameKey, assignee);
+      if (!assigneesByNameKey.has(nameKey)) assigneesByNameKey.set(nameKey, assignee);
     }
   }
   return [...assigneesByNameKey.values()].sort((first, second) =>

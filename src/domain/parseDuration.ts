@@ -4,6 +4,7 @@ import { collapseWhitespace } from './text';
 const DECIMAL = String.raw`(\d{1,9}(?:[.,]\d*)?|[.,]\d+)`;
 const HOUR_UNIT = '(?:h|hrs?|hours?)';
 const MINUTE_UNIT = '(?:m|mins?|minutes?)';
+const FULL_WIDTH_FORMS = /[\uFF01-\uFF5E]+/g;
 
 /** Group 1 is hours, group 2 minutes and group 3 seconds, which spreadsheets add to `1:30`. */
 const DURATION_PATTERNS = [
@@ -19,8 +20,9 @@ function parseDecimal(text = '0'): number {
 
 /** Parses `1.5`, `1,5`, `1:30`, `90m`, `1h 30m` or `2 hours` into hours, with no range check. */
 export function parseDuration(text: string): Result<number> {
-  // NFKC turns the full-width digits of East Asian keyboards into ASCII.
-  const normalizedText = collapseWhitespace(text.normalize('NFKC')).toLowerCase();
+  // Only full-width forms are normalized, since NFKC would also read "2²" as 22.
+  const asciiText = text.replace(FULL_WIDTH_FORMS, (forms) => forms.normalize('NFKC'));
+  const normalizedText = collapseWhitespace(asciiText).toLowerCase();
   for (const pattern of DURATION_PATTERNS) {
     const match = pattern.exec(normalizedText);
     if (!match) continue;

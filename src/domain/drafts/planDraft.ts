@@ -2,6 +2,7 @@ import { MAX_MEMBER_COUNT, MAX_STEP_COUNT } from '../limits';
 import { findMember, findStep } from '../model/lookups';
 import type { Project, Step } from '../model/project';
 import { createFailure, createSuccess, type Result } from '../result';
+import { findNewLinkError } from '../steps/replaceSteps';
 import { getLockedFields } from '../steps/stepInput';
 import { getNameKey } from '../text';
 import type { Instant } from '../time';
@@ -112,6 +113,13 @@ export function planDraft(
     project,
     linkedRows.value.map((row) => planStep(project, row, now)),
   );
+  const linkError = findNewLinkError(
+    project,
+    { ...project, steps: steps.map(({ step }) => step) },
+    now,
+  );
+  if (linkError) return createFailure(linkError);
+
   const memberCount = project.members.length + newMemberNames.length;
   if (memberCount > MAX_MEMBER_COUNT) {
     return createFailure(

@@ -3,10 +3,9 @@ import { MAX_EST_HOURS, MAX_LENGTH, MIN_EST_HOURS } from '../limits';
 import { createStep } from '../model/factories';
 import type { Step } from '../model/project';
 import type { FieldErrors } from '../result';
+import { DEFAULT_EST_HOURS } from '../steps/stepInput';
 import { collapseWhitespace, truncateText } from '../text';
 import type { StepDraft } from './types';
-
-const DEFAULT_EST_HOURS = 1;
 
 /** A value to store and, when it is not what the draft said, text that tells the user so. */
 interface Adjusted<Value> {

@@ -10,11 +10,16 @@ type ReferenceIndex = Map<string, string[]>;
 /** Semicolons come first, so that a title with a comma can be one of several references. */
 const SEPARATORS = [/[;\n]/, /,/];
 
+/** A spreadsheet may save the number 4 as `4.0` in one column and as `4` in another. */
+function getReferenceKey(text: string): string {
+  return getNameKey(text).replace(/^(\d+)\.0+$/, '$1');
+}
+
 function createIndex(entries: [name: string | undefined, stepId: string | undefined][]) {
   const index: ReferenceIndex = new Map();
   for (const [name, stepId] of entries) {
     if (name === undefined || stepId === undefined) continue;
-    const key = getNameKey(name);
+    const key = getReferenceKey(name);
     const stepIds = index.get(key) ?? [];
     stepIds.push(stepId);
     index.set(key, stepIds);
@@ -39,7 +44,7 @@ export function createReferenceResolver(draft: Draft, stepIds: string[], externa
   ];
 
   function resolveEntry(entry: string, separators: RegExp[]): Result<string[]> {
-    const key = getNameKey(entry);
+    const key = getReferenceKey(entry);
     if (key === '') return createSuccess([]);
 
     const matchingIds = indexesByPriority.find((index) => index.has(key))?.get(key) ?? [];

@@ -28,7 +28,9 @@ function createSteps(example: ExampleProcess, members: Member[], context: Change
         id: context.createId(),
         kind: assignee === null ? 'delay' : 'work',
         assigneeId: members.find(({ name }) => name === assignee)?.id ?? null,
-        predecessorIds: steps.filter(({ title }) => after.includes(title)).map(({ id }) => id),
+        predecessorIds: after.flatMap(
+          (title) => steps.find((step) => step.title === title)?.id ?? [],
+        ),
       }),
     );
   }

@@ -37,18 +37,18 @@ export function findField(header: string): Field | undefined {
 }
 
 /** In many sheets, "Step" numbers the rows and another column names them. */
-function isNumberingColumn(header: string, cells: string[]): boolean {
-  return getHeaderKey(header) === 'step' && cells.every((cell) => /^[\d.]*$/.test(cell));
+function findNumberingColumnIndex(headers: string[], rows: string[][]): number {
+  const index = headers.findIndex((header) => getHeaderKey(header) === 'step');
+  const isNumeric = rows.length > 0 && rows.every((cells) => /^[\d.]*$/.test(cells[index] ?? ''));
+  return isNumeric ? index : -1;
 }
 
 /** Chooses one column for each field. A field's own name wins over its synonyms. */
 export function mapColumns(headers: string[], rows: string[][]): Result<ColumnIndexes> {
-  const fields = headers.map((header, index) => {
-    const field = findField(header);
-    if (field !== 'title' || rows.length === 0) return field;
-    const cells = rows.map((row) => row[index] ?? '');
-    return isNumberingColumn(header, cells) ? 'id' : field;
-  });
+  const numberingIndex = findNumberingColumnIndex(headers, rows);
+  const fields = headers.map((header, index) =>
+    index === numberingIndex ? 'id' : findField(header),
+  );
 
   const columnIndexes: ColumnIndexes = {};
   for (const field of new Set(fields)) {

@@ -1,45 +1,51 @@
+import { formatCount } from '../../format/quantities';
 import { MAX_STEP_COUNT } from '../../limits';
 import { parseDuration } from '../../parseDuration';
 import { createFailure, createSuccess, type Result } from '../../result';
 import { formatStepLimitError } from '../draftErrors';
 import type { Draft } from '../types';
 import { DELIMITERS, splitCells } from './findHeader';
+import { hasListMarker, removeListMarker } from './listMarker';
 
-const BULLET = String.raw`[•◦▪▫‣⁃●○■□·☐☑☒✓✔]\s*|[-*+–—](?:\s+|$)|-(?=[a-z])`;
-const NUMBERING = String.raw`(?:\(?\d{1,3}(?:\.\d{1,3})*[.):]|\(?[a-z]\))(?:\s+|$)|\d{1,3}[.)](?!\d)`;
-const STEP_PREFIX = String.raw`step \d{1,3} ?[.):–—-]\s*`;
-const CHECKBOX = String.raw`\[[ x]?\]\s*`;
-const LIST_MARKER = new RegExp(`^(?:${BULLET}|${NUMBERING}|${STEP_PREFIX})?(?:${CHECKBOX})?`, 'i');
+const BLANK_OR_RULE = /^[-=_*\s]*$/;
 
-/** A horizontal rule or a code fence. */
-const DECORATION_LINE = /^(?:[-=_*`\s]*|```\w+)$/;
+function isHeading(line: string): boolean {
+  return /^#{1,6} /.test(line) || (line.endsWith(':') && !hasListMarker(line));
+}
 
 /** Prose has a space after its commas, and no bare duration between them. */
 function isTableRow(line: string, delimiter: string): boolean {
-  if (!line.includes(delimiter)) return false;
+  if (!line.includes(delimiter) || hasListMarker(line)) return false;
   const [, ...laterCells] = splitCells(line, delimiter);
   return laterCells.some((cell) => !cell.startsWith(' ') || parseDuration(cell).ok);
 }
 
 function isHeaderlessTable(lines: string[]): boolean {
-  const unmarkedLines = lines.filter((line) => line.replace(LIST_MARKER, '') === line);
   return DELIMITERS.some((delimiter) => {
-    const rowCount = unmarkedLines.filter((line) => isTableRow(line, delimiter)).length;
+    const rowCount = lines.filter((line) => isTableRow(line, delimiter)).length;
     return rowCount > 1 && rowCount > lines.length / 2;
   });
 }
 
-/** One step a line, without its bullet or number. The steps form a chain, since none has `after`. */
+/** One step a line. The steps form a chain, since none has `after`. */
 export function parsePlainLines(lines: string[]): Result<Draft> {
-  const steps = lines
-    .map((line, index) => ({ title: line.trim().replace(LIST_MARKER, ''), sourceRow: index + 1 }))
-    .filter(({ title }) => !DECORATION_LINE.test(title));
-  if (steps.length > MAX_STEP_COUNT) return createFailure(formatStepLimitError(steps.length));
+  const contentRows = lines.flatMap((line, index) =>
+    line === '' || BLANK_OR_RULE.test(removeListMarker(line))
+      ? []
+      : { line: line.trim(), sourceRow: index + 1 },
+  );
+  const rows = contentRows.filter(({ line }) => !isHeading(line));
+  if (rows.length > MAX_STEP_COUNT) return createFailure(formatStepLimitError(rows.length));
 
-  if (isHeaderlessTable(steps.map(({ sourceRow }) => lines[sourceRow - 1]?.trim() ?? ''))) {
+  if (isHeaderlessTable(rows.map(({ line }) => line))) {
     return createFailure(
       'This looks like a table, but no row names its columns. Add a header such as “title, assignee, hours, after”. If each line is just a title, start it with a dash.',
     );
   }
-  return createSuccess({ steps });
+
+  const headingCount = contentRows.length - rows.length;
+  return createSuccess({
+    steps: rows.map(({ line, sourceRow }) => ({ title: removeListMarker(line), sourceRow })),
+    warnings: headingCount === 0 ? [] : [`Left out ${formatCount(headingCount, 'heading')}`],
+  });
 }

@@ -12,6 +12,7 @@ export const STEP_LIST_ENCODING_ERROR =
 
 /** Byte-order marks and zero-width spaces. */
 const INVISIBLE_CHARACTERS = /[\uFEFF\u200B]/g;
+const CODE_FENCE = /^```\w*$/gm;
 
 function exceedsSizeLimit(text: string): boolean {
   // A UTF-16 code unit takes at least one UTF-8 byte, so long text need not be encoded.
@@ -27,7 +28,10 @@ export function parseStepList(text: string): Result<Draft> {
   if (text.includes('\0') || text.includes('\uFFFD'))
     return createFailure(STEP_LIST_ENCODING_ERROR);
 
-  const lines = text.replace(INVISIBLE_CHARACTERS, '').split(/\r{0,2}\n|[\r\u2028\u2029]/);
+  const lines = text
+    .replace(INVISIBLE_CHARACTERS, '')
+    .replace(CODE_FENCE, '')
+    .split(/\r{0,2}\n|[\r\u2028\u2029]/);
   const header = findHeader(lines);
   return header ? parseTable(lines, header) : parsePlainLines(lines);
 }

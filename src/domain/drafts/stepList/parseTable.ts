@@ -8,17 +8,28 @@ import { mapColumns, type ColumnIndexes } from './columns';
 import type { HeaderLocation } from './findHeader';
 import { parseTableRow, type TableRow } from './parseTableRow';
 
-/** An empty cell, or the rule under a Markdown header. */
-const BLANK_CELL = /^(?::?-+:?)?$/;
+/** Matches the joined cells of an empty row, or of the rule under a Markdown header. */
+const BLANK_ROW = /^[-:\s]*$/;
 const TOTAL_LABEL = /^(?:(?:grand |sub)?totals?|sum)(?: hours)?:?$/i;
+
+/** People type `Edit, "A, B"`, but Papa Parse sees a quoted cell only directly after a delimiter. */
+function removeSpacesBeforeQuotes(text: string): string {
+  return text.replace(/"[^"]*"|([,;]) +(?=")/g, (match, delimiter?: string) => delimiter ?? match);
+}
 
 function isTotalRow({ cells }: TableRow): boolean {
   return TOTAL_LABEL.test(cells.find((cell) => cell !== '') ?? '');
 }
 
-function isContentRow({ cells }: TableRow, headers: string[]): boolean {
-  const isRepeatedHeader = headers.every((header, index) => cells[index] === header);
-  return !isRepeatedHeader && !cells.every((cell) => BLANK_CELL.test(cell));
+function getContentRows(records: string[][], headers: string[], headerRow: number): TableRow[] {
+  const rows: TableRow[] = [];
+  records.forEach((record, index) => {
+    if (BLANK_ROW.test(record.join(''))) return;
+    const cells = record.map((cell) => cell.trim());
+    const isHeader = headers.every((header, cellIndex) => cells[cellIndex] === header);
+    if (!isHeader) rows.push({ cells, sourceRow: headerRow + index });
+  });
+  return rows;
 }
 
 /** An unquoted delimiter shifts the later cells. One that ends every row does not. */
@@ -45,10 +56,10 @@ export function parseTable(
   lines: string[],
   { lineIndex, delimiter }: HeaderLocation,
 ): Result<Draft> {
-  const { data, errors } = Papa.parse<string[]>(lines.slice(lineIndex).join('\n'), {
+  const text = removeSpacesBeforeQuotes(lines.slice(lineIndex).join('\n'));
+  const { data, errors } = Papa.parse<string[]>(text, {
     delimiter,
     newline: '\n',
-    transform: (cell) => cell.trim(),
   });
   if (errors[0]) {
     const sourceRow = lineIndex + (errors[0].row ?? 0) + 1;
@@ -57,10 +68,8 @@ export function parseTable(
     );
   }
 
-  const headers = data[0] ?? [];
-  const contentRows = data
-    .map((cells, index) => ({ cells, sourceRow: lineIndex + index + 1 }))
-    .filter((row) => isContentRow(row, headers));
+  const headers = data[0]?.map((cell) => cell.trim()) ?? [];
+  const contentRows = getContentRows(data, headers, lineIndex + 1);
   const totalRow = contentRows.slice(-1).find(isTotalRow);
   const rows = totalRow ? contentRows.slice(0, -1) : contentRows;
   if (rows.length > MAX_STEP_COUNT) return createFailure(formatStepLimitError(rows.length));

@@ -3,6 +3,7 @@ import { createFailure, createSuccess, type Result } from '../../result';
 import { formatRowLabel, quoteText } from '../draftErrors';
 import type { StepDraft } from '../types';
 import type { ColumnIndexes, Field } from './columns';
+import { removeListMarker } from './listMarker';
 
 export interface TableRow {
   cells: string[];
@@ -38,7 +39,8 @@ export function parseTableRow(
   const after = getValue('after');
   const step: StepDraft = {
     id: getValue('id'),
-    title: getCell('title'),
+    // A table of one column is a plain list under a heading, so it may have bullets.
+    title: headers.length === 1 ? removeListMarker(getCell('title')) : getCell('title'),
     kind: /^(?:wait|delay)$/i.test(getCell('kind')) ? 'delay' : undefined,
     assignee: getValue('assignee'),
     after: columnIndexes.after === undefined ? undefined : after === undefined ? [] : [after],

@@ -28,12 +28,12 @@ export function createTimeFormatter({ languageTag, uses24HourClock }: LocalePref
 
   /** "15:50" or "3:50 PM". */
   function formatTime(instant: Instant): string {
-    return formatWithOptions(
-      instant,
-      uses24HourClock
-        ? { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' }
-        : { hour: 'numeric', minute: '2-digit', hourCycle: 'h12' },
-    );
+    if (!uses24HourClock) {
+      return formatWithOptions(instant, { hour: 'numeric', minute: '2-digit', hour12: true });
+    }
+    const time = formatWithOptions(instant, { hour: '2-digit', minute: '2-digit', hour12: false });
+    // Hermes on Android counts the hours from 1 to 24.
+    return time.replace(/^24/, '00');
   }
 
   /** "Wed 10 Feb", with the year when it differs from that of `now`. */

@@ -1,4 +1,5 @@
 import * as z from 'zod/mini';
+import { isKnownTimeZone } from './isKnownTimeZone';
 
 const idSchema = z.string().check(z.minLength(1));
 const instantSchema = z.number().check(z.gte(-8.64e15), z.lte(8.64e15));
@@ -82,11 +83,13 @@ const chatMessageSchema = z.object({
   /** For an assistant message, the provider's reply text before parsing. */
   text: z.string(),
   createdAt: instantSchema,
+  /** Set on an assistant message once its draft has been applied to the map. */
+  appliedAt: z.optional(instantSchema),
 });
 
 const workCalendarSchema = z.object({
   /** IANA name. */
-  timeZone: z.string(),
+  timeZone: z.string().check(z.refine(isKnownTimeZone)),
   /** The days on which a shift starts; 0 is Sunday. */
   weekdays: z.array(z.int().check(z.gte(0), z.lte(6))).check(z.minLength(1)),
   startMinute: minuteOfDaySchema,

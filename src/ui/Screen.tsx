@@ -1,0 +1,88 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createThemedStyles, SPACE } from './theme';
+import { useToastAnchor } from './toast/toastAnchor';
+
+interface ScreenProps {
+  children: ReactNode;
+  /** Scrolls the children inside the standard margins and keeps the focused field visible. */
+  isScrollable?: boolean;
+  /** The main action. It stays above the keyboard, the home indicator and under any toast. */
+  footer?: ReactNode;
+  footerStyle?: StyleProp<ViewStyle>;
+  contentStyle?: StyleProp<ViewStyle>;
+}
+
+export function Screen({ children, isScrollable, footer, footerStyle, contentStyle }: ScreenProps) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
+  useToastAnchor(useIsFocused() ? footerHeight : null);
+
+  const footerView = (
+    <View
+      onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+      style={[
+        footer ? [styles.footer, footerStyle] : null,
+        { paddingBottom: insets.bottom + (footer && !footerStyle ? SPACE.md : 0) },
+      ]}
+    >
+      {footer}
+    </View>
+  );
+  const screenStyle = [styles.screen, { paddingLeft: insets.left, paddingRight: insets.right }];
+
+  // The keyboard covers the bottom inset, so both variants subtract it.
+  if (!isScrollable) {
+    return (
+      <KeyboardAvoidingView
+        behavior="padding"
+        automaticOffset
+        keyboardVerticalOffset={-insets.bottom}
+        style={screenStyle}
+      >
+        <View style={[styles.content, contentStyle]}>{children}</View>
+        {footerView}
+      </KeyboardAvoidingView>
+    );
+  }
+  return (
+    <View style={screenStyle}>
+      <KeyboardAwareScrollView
+        bottomOffset={footerHeight - insets.bottom + SPACE.xxl}
+        keyboardShouldPersistTaps="handled"
+        style={styles.content}
+        contentContainerStyle={[SCREEN_STYLES.scrollContent, styles.grown, contentStyle]}
+      >
+        {children}
+      </KeyboardAwareScrollView>
+      <KeyboardStickyView offset={{ opened: insets.bottom }}>{footerView}</KeyboardStickyView>
+    </View>
+  );
+}
+
+export const SCREEN_STYLES = StyleSheet.create({
+  /** The standard margins, for the content container of a screen's own list. */
+  scrollContent: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.xs, paddingBottom: SPACE.xl },
+  /** The spacing between the fields of a form. */
+  form: { gap: 20, paddingTop: SPACE.sm },
+});
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  content: { flex: 1 },
+  grown: { flexGrow: 1 },
+  footer: {
+    gap: SPACE.xs,
+    paddingHorizontal: SPACE.lg,
+    paddingTop: SPACE.sm,
+    backgroundColor: colors.background,
+  },
+}));

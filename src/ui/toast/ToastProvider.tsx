@@ -1,0 +1,56 @@
+import { useCallback, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SPACE } from '../theme';
+import { ToastAnchorContext, type ToastAnchor } from './toastAnchor';
+import { ToastView } from './ToastView';
+import { ToastContext, type Toast } from './useToast';
+
+export function ToastProvider({ children }: { children: ReactNode }) {
+  const insets = useSafeAreaInsets();
+  const [{ toast, toastCount }, setState] = useState({
+    toast: null as Toast | null,
+    toastCount: 0,
+  });
+  const [anchors, setAnchors] = useState<{ value: ToastAnchor }[]>([]);
+
+  const showToast = useCallback((nextToast: Toast) => {
+    setState((state) => ({ toast: nextToast, toastCount: state.toastCount + 1 }));
+  }, []);
+
+  const dismissToast = useCallback((dismissedToast: Toast) => {
+    setState((state) => (state.toast === dismissedToast ? { ...state, toast: null } : state));
+  }, []);
+
+  const registerAnchor = useCallback((value: ToastAnchor) => {
+    const entry = { value };
+    setAnchors((entries) => [...entries, entry]);
+    return () => setAnchors((entries) => entries.filter((other) => other !== entry));
+  }, []);
+
+  const anchor = anchors.some(({ value }) => value === 'top')
+    ? 'top'
+    : (anchors.at(-1)?.value ?? 0);
+  const position =
+    anchor === 'top'
+      ? { top: insets.top + SPACE.sm }
+      : { bottom: Math.max(anchor, insets.bottom) + SPACE.md };
+
+  return (
+    <ToastContext value={showToast}>
+      <ToastAnchorContext value={registerAnchor}>{children}</ToastAnchorContext>
+      {toast && (
+        <View style={[styles.container, position]}>
+          <KeyboardStickyView enabled={anchor !== 'top'} offset={{ opened: insets.bottom }}>
+            <ToastView key={toastCount} toast={toast} onDismiss={dismissToast} />
+          </KeyboardStickyView>
+        </View>
+      )}
+    </ToastContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { position: 'absolute', left: SPACE.lg, right: SPACE.lg, pointerEvents: 'box-none' },
+});

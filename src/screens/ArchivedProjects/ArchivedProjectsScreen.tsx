@@ -1,0 +1,3 @@
+export function ArchivedProjectsScreen() {
+  return null;
+}

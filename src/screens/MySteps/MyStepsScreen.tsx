@@ -1,0 +1,3 @@
+export function MyStepsScreen() {
+  return null;
+}

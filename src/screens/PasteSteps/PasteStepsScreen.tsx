@@ -1,0 +1,3 @@
+export function PasteStepsScreen() {
+  return null;
+}

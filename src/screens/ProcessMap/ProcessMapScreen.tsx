@@ -1,0 +1,3 @@
+export function ProcessMapScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function RunAgainScreen() {
+  return null;
+}

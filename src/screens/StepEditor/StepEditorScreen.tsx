@@ -1,0 +1,3 @@
+export function StepEditorScreen() {
+  return null;
+}

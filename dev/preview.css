@@ -1,0 +1,49 @@
+@import '@fontsource-variable/inter';
+
+body {
+  display: grid;
+  place-items: center;
+  height: 100dvh;
+  margin: 0;
+  background: light-dark(#dcdce4, #26272f);
+}
+
+#phone {
+  position: relative;
+  width: 100vw;
+  height: 100dvh;
+  overflow: clip;
+}
+
+@media (min-width: 500px) {
+  #phone {
+    width: 390px;
+    height: min(844px, 100dvh - 32px);
+    border-radius: 28px;
+    box-shadow: 0 16px 48px rgb(0 0 0 / 0.2);
+  }
+}
+
+#app {
+  display: flex;
+  height: 100%;
+}
+
+/* Inter stands in for the system font. It runs wider than San Francisco and Roboto. */
+#phone * {
+  font-family: 'Inter Variable', sans-serif !important;
+  scrollbar-width: none;
+}
+
+:where(#phone *) {
+  letter-spacing: -0.018em;
+}
+
+#phone :is(input, textarea) {
+  outline: none;
+}
+
+/* A multiline input grows with its text on a phone. */
+#phone textarea {
+  field-sizing: content;
+}

@@ -1,0 +1,5 @@
+import type { ScenarioFactories } from './scenario';
+
+export const SCENARIOS: ScenarioFactories = {
+  empty: () => ({ projects: [] }),
+};

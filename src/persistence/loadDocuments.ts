@@ -25,13 +25,14 @@ interface LoadedProjects {
 
 const listSchema = z.custom(Array.isArray);
 
-/** Checks the outline of an archived project without visiting its steps or records. */
-const archivedOutlineSchema = z.extend(z.pick(projectSchema, { id: true, name: true }), {
-  isArchived: z.literal(true),
+/** Checks the top level of a project without visiting the items of its collections. */
+const outlineSchema = z.extend(z.omit(projectSchema, { baseline: true, calendar: true }), {
   members: listSchema,
   steps: listSchema,
   runRecords: listSchema,
+  comments: listSchema,
   files: listSchema,
+  chatMessages: listSchema,
 });
 
 function isReplicated(copies: readonly string[], text = copies[0]): boolean {
@@ -39,11 +40,14 @@ function isReplicated(copies: readonly string[], text = copies[0]): boolean {
 }
 
 /** Null for a tombstone. */
-function decodeProject({ data, formatVersion }: Envelope, isVerified: boolean): Project | null {
+function decodeProject(
+  { data, formatVersion }: Envelope,
+  hasIdenticalCopies: boolean,
+): Project | null {
   if (data === null) return null;
-  // The full schema costs many times JSON.parse, and most projects of a long-used app are archived.
+  // Identical copies are exactly what the app wrote, and the full schema costs 20 times JSON.parse.
   const isTrusted =
-    isVerified && formatVersion === FORMAT_VERSION && archivedOutlineSchema.safeParse(data).success;
+    hasIdenticalCopies && formatVersion === FORMAT_VERSION && outlineSchema.safeParse(data).success;
   if (isTrusted) return data as Project;
   return projectSchema.parse(migrateDocument('project', data, formatVersion));
 }

@@ -1,20 +1,21 @@
+import { STORAGE_FULL_MESSAGE } from '../../domain/files/diskSpace';
 import { ATTACHMENTS_DIRECTORY, getProjectDirectory } from '../../domain/files/paths';
 import { DEFAULT_SETTINGS } from '../../domain/model/settings';
 import { createFailure, createSuccess, type Result } from '../../domain/result';
 import { getRestoreDirectory } from '../../persistence/backup/readBackup';
-import { saveTombstone } from '../../persistence/documents';
+import { saveSettings, saveTombstone } from '../../persistence/documents';
 import { erasePendingDocuments } from '../../persistence/eraseDocuments';
 import { loadProjects, loadSettings } from '../../persistence/loadDocuments';
 import { setMarker } from '../../persistence/markers';
 import { settleRestore } from '../../persistence/stagedRestore';
 import { getAbsolutePath } from '../../services/fileSystem';
 import { projectDeleted, projectsLoaded } from '../projectsSlice';
-import { selectProjects } from '../selectors';
+import { selectProjects, selectSettings } from '../selectors';
 import { settingsLoaded } from '../settingsSlice';
 import { discardPath, removeTemporaryFiles } from '../temporaryFileThunks';
 import type { AppThunk } from '../types';
 import { cleanUpFiles, purgeDeletedProject, removeStaleApiKeys } from './cleanUpThunks';
-import { allDataDeleted, storageLoaded } from './storageSlice';
+import { allDataDeleted, settingsSaved, storageLoaded } from './storageSlice';
 
 const DELETE_FAILED_MESSAGE = 'Couldn’t delete. Free up some storage on this phone and try again.';
 
@@ -42,6 +43,16 @@ export function loadStoredData(): AppThunk<Promise<boolean>> {
       dispatch(removeTemporaryFiles()),
       discardPath(fileSystem, getRestoreDirectory(fileSystem)),
     ]).then((results) => results.every(({ status }) => status === 'fulfilled'));
+  };
+}
+
+/** Replaces the unreadable document with the settings that are in use. */
+export function resetUnreadableSettings(): AppThunk<Result<null>> {
+  return (dispatch, getState, { storage }) => {
+    const outcome = saveSettings(storage, selectSettings(getState()));
+    if (outcome === 'failed') return createFailure(STORAGE_FULL_MESSAGE);
+    dispatch(settingsSaved());
+    return createSuccess(null);
   };
 }
 

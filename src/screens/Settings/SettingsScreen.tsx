@@ -1,3 +1,26 @@
+import { StyleSheet } from 'react-native';
+import appManifest from '../../../app.json';
+import packageManifest from '../../../package.json';
+import { Screen } from '../../ui/Screen';
+import { Text } from '../../ui/Text';
+import { SPACE } from '../../ui/theme';
+import { NotificationsSection } from './NotificationsSection';
+import { PermissionsSection } from './PermissionsSection';
+import { PrivacySection } from './PrivacySection';
+
 export function SettingsScreen() {
-  return null;
+  return (
+    <Screen isScrollable>
+      <NotificationsSection />
+      <PermissionsSection />
+      <PrivacySection />
+      <Text variant="caption" color="textSecondary" isCentered style={styles.version}>
+        {appManifest.displayName} {packageManifest.version}
+      </Text>
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  version: { marginTop: SPACE.xxl },
+});

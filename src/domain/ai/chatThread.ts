@@ -1,6 +1,19 @@
 import type { ChangeContext } from '../changeContext';
+import { memoizeByIdentity } from '../memoize';
 import type { ChatMessage, Project } from '../model/project';
 import { createSuccess, type Result } from '../result';
+import { parseReply } from './parseReply';
+
+export const parseMessageReply = memoizeByIdentity((message: ChatMessage) =>
+  parseReply(message.text),
+);
+
+/** The id of the newest assistant message that proposes steps. */
+export function findLatestDraftId(messages: readonly ChatMessage[]): string | undefined {
+  return messages.findLast(
+    (message) => message.role === 'assistant' && parseMessageReply(message)?.steps.length,
+  )?.id;
+}
 
 /** A message is stored only with its reply, so the thread always alternates between the roles. */
 export function appendExchange(

@@ -15,17 +15,17 @@ interface Destination {
 
 /** Replaces the stack, keeping each screen that is already open, and so whatever is typed in it. */
 function createResetAction(state: Readonly<NavigationState>, destinations: Destination[]) {
-  const routes = destinations.map(
-    (destination) =>
-      state.routes.find(({ name, params }) => {
-        const openParams: Destination['params'] = params;
-        return (
-          name === destination.name &&
-          openParams?.projectId === destination.params?.projectId &&
-          openParams?.stepId === destination.params?.stepId
-        );
-      }) ?? destination,
-  );
+  const routes = destinations.map((destination) => {
+    const openRoute = state.routes.find(({ name, params }) => {
+      const openParams: Destination['params'] = params;
+      return (
+        name === destination.name &&
+        openParams?.projectId === destination.params?.projectId &&
+        openParams?.stepId === destination.params?.stepId
+      );
+    });
+    return { ...destination, key: openRoute?.key };
+  });
   return CommonActions.reset({ index: routes.length - 1, routes });
 }
 

@@ -1,5 +1,6 @@
 import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import plist from 'plist';
+import xcode from 'xcode';
 import { name as componentName } from '../../app.json';
 import { dependencies, version } from '../../package.json';
 
@@ -8,13 +9,15 @@ const APP_DIRECTORY = 'ios/TeamWorkflowPlanner';
 const readText = (path) => readFileSync(path, 'utf8');
 const infoPlist = plist.parse(readText(`${APP_DIRECTORY}/Info.plist`));
 const privacyManifest = plist.parse(readText(`${APP_DIRECTORY}/PrivacyInfo.xcprivacy`));
-const xcodeProject = readText(`${APP_DIRECTORY}.xcodeproj/project.pbxproj`);
+const xcodeProject = xcode.project(`${APP_DIRECTORY}.xcodeproj/project.pbxproj`).parseSync();
 const podfile = readText('ios/Podfile');
 
 /** The distinct values of a build setting across all configurations. */
 function getBuildSettingValues(name) {
-  const matches = xcodeProject.matchAll(new RegExp(`\\b${name} = "?(.*?)"?;`, 'g'));
-  return [...new Set([...matches].map(([, value]) => value))];
+  const values = Object.values(xcodeProject.pbxXCBuildConfigurationSection())
+    .flatMap((configuration) => configuration.buildSettings?.[name] ?? [])
+    .map((value) => String(value).replaceAll('"', ''));
+  return [...new Set(values)];
 }
 
 describe('permissions', () => {
@@ -53,7 +56,9 @@ describe('privacy manifest', () => {
   });
 
   test('is copied into the app', () => {
-    expect(xcodeProject).toMatch(/PrivacyInfo\.xcprivacy in Resources \*\/,/);
+    const { files } = xcodeProject.pbxResourcesBuildPhaseObj();
+
+    expect(files.map(({ comment }) => comment)).toContain('PrivacyInfo.xcprivacy in Resources');
   });
 });
 

@@ -4,6 +4,7 @@ import packageManifest from '../../../package.json';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { SPACE } from '../../ui/theme';
+import { AiSettingsSection } from './ai/AiSettingsSection';
 import { NotificationsSection } from './NotificationsSection';
 import { PermissionsSection } from './PermissionsSection';
 import { PrivacySection } from './PrivacySection';
@@ -11,6 +12,7 @@ import { PrivacySection } from './PrivacySection';
 export function SettingsScreen() {
   return (
     <Screen isScrollable>
+      <AiSettingsSection />
       <NotificationsSection />
       <PermissionsSection />
       <PrivacySection />

@@ -5,6 +5,7 @@ import { formatBytes } from '../domain/format/quantities';
 import { MAX_FILE_BYTES } from '../domain/limits';
 import type { FileItem } from '../domain/model/project';
 import { createFailure, createSuccess, type Result } from '../domain/result';
+import { enqueueFileTask } from '../persistence/fileTaskQueue';
 import type { ProgressListener } from '../services/archiver';
 import { getAbsolutePath } from '../services/fileSystem';
 import type { PickedFile, PickResult } from '../services/mediaPicker';
@@ -90,7 +91,9 @@ export function addFile(
     }
     if (picked.status !== 'picked') return createFailure(PICK_ERRORS[picked.status]);
 
-    const result = await dispatch(storePickedFile(target, picked.file, onProgress));
+    const result = await enqueueFileTask(services.fileSystem, () =>
+      dispatch(storePickedFile(target, picked.file, onProgress)),
+    );
     if (!result.ok) await discardPath(services.fileSystem, picked.file.path);
     return result;
   };
@@ -103,8 +106,9 @@ export function deleteFile(projectId: string, file: FileItem): AppThunk<Promise<
       updateProject(projectId, (project) => removeFileItem(project, file.id)),
     );
     if (!change.ok) return change;
+    const path = getAbsolutePath(fileSystem, file.relativePath);
     try {
-      await fileSystem.removePath(getAbsolutePath(fileSystem, file.relativePath));
+      await enqueueFileTask(fileSystem, () => fileSystem.removePath(path));
       return createSuccess(undefined);
     } catch {
       dispatch(undoProjectChange(change.value));

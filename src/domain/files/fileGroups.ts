@@ -1,5 +1,7 @@
 import type { FileItem, Project, Step } from '../model/project';
 
+export const PROJECT_GROUP_TITLE = 'Whole project';
+
 export interface FileGroup {
   /** Null for the files that belong to the project alone. */
   step: Step | null;

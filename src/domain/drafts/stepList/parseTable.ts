@@ -83,7 +83,7 @@ export function parseTable(
   const shiftedRow = findShiftedRow(rows, headers.length);
   if (shiftedRow) {
     return createFailure(
-      `Row ${shiftedRow.sourceRow} has ${shiftedRow.cells.length} cells, but the header has ${headers.length}. Put quotation marks around any cell that contains ${delimiter === '\t' ? 'a tab' : `“${delimiter}”`}.`,
+      `Row ${shiftedRow.sourceRow} has ${shiftedRow.cells.length} cells, but the header has ${headers.length}. Put straight quotation marks (") around any cell that contains ${delimiter === '\t' ? 'a tab' : `“${delimiter}”`}.`,
     );
   }
 

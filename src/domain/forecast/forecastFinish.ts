@@ -1,3 +1,7 @@
+import { getRecentRuns } from '../history/pastRuns';
+import { summarizeRecords } from '../history/recordSummary';
+import { getStepOutcomes } from '../history/stepOutcomes';
+import { MAX_EST_HOURS } from '../limits';
 import type { Project, Step } from '../model/project';
 import { createFinishSimulator } from '../schedule/simulateFinish';
 import { getQuantile, sortAscending } from '../statistics';
@@ -10,10 +14,14 @@ import {
   type StepModel,
 } from './stepModels';
 
-const TRIAL_COUNT = 400;
+const MAX_TRIAL_COUNT = 400;
+/** Trials times steps. A large map gets fewer trials, so that its forecast is ready in time. */
+const MAX_SIMULATED_STEP_COUNT = 50_000;
 const RANDOM_SEED = 20_270_111;
 /** A step that has outlasted every record needs up to this share of its typical duration more. */
 const MAX_OVERDUE_SHARE = 0.5;
+/** Keeps the finish a valid date when erratic records give an extreme spread. */
+const MAX_STEP_HOURS = 10 * MAX_EST_HOURS;
 
 export interface Forecast {
   /** The 10th and 90th percentile of the finish. */
@@ -75,9 +83,13 @@ function createTrial(
     const { model, typicalHours, includesQueueTime } = distribution;
     const trialHours = typicalHours * drawSharedFactor(model);
     const queueHours = includesQueueTime ? (drawValue(model.queueHours, random()) ?? 0) : 0;
-    return (
-      queueHours + drawRemainingHours(trialHours, model.duration.stepFactors, spentHours, random())
+    const workHours = drawRemainingHours(
+      trialHours,
+      model.duration.stepFactors,
+      spentHours,
+      random(),
     );
+    return Math.min(queueHours + workHours, MAX_STEP_HOURS);
   };
 }
 
@@ -99,6 +111,16 @@ export function* forecastFinish(
   now: Instant,
 ): Generator<void, Forecast | null> {
   if (!canForecastFinish(project, projects)) return null;
+  // Fills the per-project caches in small units, rather than in the one call that follows.
+  for (const { runRecords } of projects) {
+    yield;
+    summarizeRecords(runRecords);
+  }
+  for (const run of getRecentRuns(projects, project.processId)) {
+    yield;
+    getStepOutcomes(run);
+  }
+
   const selectModel = createStepModelSelector(project, projects);
   const distributionsByStepId = new Map<string, StepDistribution>();
   const stepCountsBySource = { step: 0, member: 0, team: 0 };
@@ -116,11 +138,15 @@ export function* forecastFinish(
 
   const simulateFinish = createFinishSimulator(project, now);
   const random = createRandom(RANDOM_SEED);
+  const trialCount = Math.min(
+    Math.floor(MAX_SIMULATED_STEP_COUNT / project.steps.length),
+    MAX_TRIAL_COUNT,
+  );
   const finishes: Instant[] = [];
-  for (let trialIndex = 0; trialIndex < TRIAL_COUNT; trialIndex++) {
+  for (let trialIndex = 0; trialIndex < trialCount; trialIndex++) {
     yield;
     // Evenly spaced quantiles need fewer trials than random ones for the same precision.
-    const runScore = getNormalQuantile((trialIndex + 0.5) / TRIAL_COUNT);
+    const runScore = getNormalQuantile((trialIndex + 0.5) / trialCount);
     finishes.push(simulateFinish(createTrial(distributionsByStepId, runScore, random)));
   }
 
@@ -133,8 +159,8 @@ export function* forecastFinish(
     },
     medianFinish: getQuantile(sortedFinishes, 0.5),
     onTimeProbability:
-      dueAt === null ? null : finishes.filter((finish) => finish <= dueAt).length / TRIAL_COUNT,
-    trialCount: TRIAL_COUNT,
+      dueAt === null ? null : finishes.filter((finish) => finish <= dueAt).length / trialCount,
+    trialCount,
     stepCountsBySource,
   };
 }

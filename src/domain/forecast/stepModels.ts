@@ -63,13 +63,22 @@ function getComparableOutcomes(step: Step, outcomes: readonly StepOutcome[]): St
     .map((outcome) => ({ ...outcome, estHours: step.estHours }));
 }
 
+/** A repeated step's own bias recurs in every run, and would hide how much runs vary as a whole. */
+function removeStepBiases(outcomes: readonly StepOutcome[]): StepOutcome[] {
+  return [...groupBy(outcomes, ({ lineageId }) => lineageId).values()].flatMap((stepOutcomes) => {
+    if (stepOutcomes.length < MIN_OUTCOME_COUNT.step) return stepOutcomes;
+    const estHours = getMedian(stepOutcomes.map(({ actualHours }) => actualHours));
+    return stepOutcomes.map((outcome) => ({ ...outcome, estHours }));
+  });
+}
+
 /**
  * Chooses for each step of `project` its own history, else its assignee's, else everyone's.
  * Requires `hasEnoughRecords(projects)`.
  */
 export function createStepModelSelector(project: Project, projects: readonly Project[]) {
   const teamOutcomes = removeOutliers(getRecentOutcomes(projects));
-  const runCorrelation = estimateRunCorrelation(teamOutcomes);
+  const runCorrelation = estimateRunCorrelation(removeStepBiases(teamOutcomes));
   // The longest waits are paused projects rather than hand-offs.
   const teamQueueHours = sortAscending(teamOutcomes.map(({ queueHours }) => queueHours));
   const maxQueueHours =
@@ -85,7 +94,7 @@ export function createStepModelSelector(project: Project, projects: readonly Pro
 
   const teamModel = createModel('team', teamOutcomes);
   const modelsByNameKey = new Map(
-    [...groupBy(teamOutcomes, ({ assigneeNameKey }) => assigneeNameKey)]
+    [...groupBy(teamOutcomes, ({ assigneeName }) => assigneeName && getNameKey(assigneeName))]
       .filter(([, outcomes]) => outcomes.length >= MIN_OUTCOME_COUNT.member)
       .map(([nameKey, outcomes]) => [nameKey, createModel('member', outcomes)]),
   );

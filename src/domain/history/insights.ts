@@ -30,6 +30,7 @@ export interface RunDuration {
 }
 
 export interface ProcessInsights {
+  runCount: number;
   /** Earliest first. */
   runDurations: RunDuration[];
   overrunningSteps: StepInsight[];
@@ -87,6 +88,7 @@ export function getProcessInsights(runs: readonly Project[], now: Instant): Proc
   const outcomesByLineageId = groupBy(runs.flatMap(getStepOutcomes), ({ lineageId }) => lineageId);
   const steps = [...outcomesByLineageId.values()].map(summarizeStep);
   return {
+    runCount: runs.length,
     runDurations: runs.flatMap((run) => findRunDuration(run, now) ?? []).reverse(),
     overrunningSteps: getTopSteps(steps, 'overrunHours'),
     queuedSteps: getTopSteps(steps, 'queueHours'),

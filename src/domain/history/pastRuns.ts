@@ -5,11 +5,13 @@ import { isRecordLate } from '../model/lookups';
 import type { Project, RunRecord } from '../model/project';
 import { getMedian } from '../statistics';
 import type { Instant } from '../time';
-import { getRecordedProjects } from './recordSummary';
+import { getLatestProjects } from './recordSummary';
 import { getStepOutcomes } from './stepOutcomes';
 
-/** Older runs no longer describe how the team works, and the limit bounds the cost. */
+/** Older runs no longer describe how the team works. */
 const MAX_RUN_COUNT = 20;
+/** Bounds the cost for a process with hundreds of steps. */
+const MAX_RECORD_COUNT = 2000;
 
 export interface PastReason {
   kind: 'late' | 'rework';
@@ -33,7 +35,7 @@ export interface PastStepStatistics {
 /** The latest runs of the process that have records, latest first. */
 export function getRecentRuns(projects: readonly Project[], processId: string): Project[] {
   const runs = projects.filter((project) => project.processId === processId);
-  return getRecordedProjects(runs).slice(0, MAX_RUN_COUNT);
+  return getLatestProjects(runs, MAX_RECORD_COUNT).slice(0, MAX_RUN_COUNT);
 }
 
 function getRecordReasons(record: RunRecord, projectName: string): PastReason[] {

@@ -36,3 +36,15 @@ export function getRecordedProjects(projects: readonly Project[]): Project[] {
     .sort((first, second) => second.sortKey - first.sortKey)
     .map(({ project }) => project);
 }
+
+/** The start of `getRecordedProjects`, up to the project that reaches `recordCount` records. */
+export function getLatestProjects(projects: readonly Project[], recordCount: number): Project[] {
+  const latestProjects: Project[] = [];
+  let remainingCount = recordCount;
+  for (const project of getRecordedProjects(projects)) {
+    if (remainingCount <= 0) break;
+    latestProjects.push(project);
+    remainingCount -= project.runRecords.length;
+  }
+  return latestProjects;
+}

@@ -2,7 +2,6 @@ import { groupBy } from '../groupBy';
 import { memoizeByIdentity } from '../memoize';
 import type { Project } from '../model/project';
 import { getSum } from '../statistics';
-import { getNameKey } from '../text';
 
 /** A shorter record means that Start and Finish were tapped together, so it measures nothing. */
 const MIN_MEASURED_HOURS = 1 / 60;
@@ -12,7 +11,7 @@ export interface StepOutcome {
   projectId: string;
   lineageId: string;
   stepTitle: string;
-  assigneeNameKey: string | null;
+  assigneeName: string | null;
   estHours: number;
   actualHours: number;
   queueHours: number;
@@ -29,7 +28,7 @@ export const getStepOutcomes = memoizeByIdentity((project: Project): StepOutcome
       projectId: project.id,
       lineageId: lastAttempt.lineageId,
       stepTitle: lastAttempt.stepTitle,
-      assigneeNameKey: lastAttempt.assigneeName && getNameKey(lastAttempt.assigneeName),
+      assigneeName: lastAttempt.assigneeName,
       estHours: lastAttempt.estHours,
       actualHours: getSum(attempts.map((attempt) => attempt.actualHours)),
       queueHours: getSum(attempts.map((attempt) => attempt.queueHours)),

@@ -10,9 +10,10 @@ export const parseMessageReply = memoizeByIdentity((message: ChatMessage) =>
 
 /** The id of the newest assistant message that proposes steps. */
 export function findLatestDraftId(messages: readonly ChatMessage[]): string | undefined {
-  return messages.findLast(
-    (message) => message.role === 'assistant' && parseMessageReply(message)?.steps.length,
-  )?.id;
+  return [...messages]
+    .reverse()
+    .find((message) => message.role === 'assistant' && parseMessageReply(message)?.steps.length)
+    ?.id;
 }
 
 /** A message is stored only with its reply, so the thread always alternates between the roles. */

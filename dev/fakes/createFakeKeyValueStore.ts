@@ -29,6 +29,7 @@ export function createFakeKeyValueStore(): FakeKeyValueStore {
       valuesByKey.delete(key);
     },
     listKeys: () => [...valuesByKey.keys()],
+    getSizeBytes: () => [...valuesByKey.values()].reduce((total, text) => total + text.length, 0),
     trimFile() {
       // A Map holds no unused space.
     },

@@ -1,7 +1,7 @@
 import type { Project } from '../domain/model/project';
 import type { Settings } from '../domain/model/settings';
 import type { ReplicatedStorage } from '../services/keyValueStore';
-import { parseEnvelope, serializeNextRevision } from './envelope';
+import { parseEnvelope, serializeNextRevision, serializeProject } from './envelope';
 import { getProjectKey, getStagedKey, SETTINGS_KEY } from './keys';
 import { readCopies, removeCopies, writeCopies, type WriteOutcome } from './replication';
 
@@ -10,7 +10,8 @@ function saveDocument(storage: ReplicatedStorage, key: string, data: unknown): W
 }
 
 export function saveProject(storage: ReplicatedStorage, project: Project): WriteOutcome {
-  return saveDocument(storage, getProjectKey(project.id), project);
+  const key = getProjectKey(project.id);
+  return writeCopies(storage, key, serializeProject(project, readCopies(storage, key)));
 }
 
 export function saveSettings(storage: ReplicatedStorage, settings: Settings): WriteOutcome {

@@ -3,7 +3,7 @@ import { projectSchema, type Project } from '../domain/model/project';
 import { DEFAULT_SETTINGS, settingsSchema, type Settings } from '../domain/model/settings';
 import { createSuccess, type Result } from '../domain/result';
 import type { ReplicatedStorage } from '../services/keyValueStore';
-import type { Envelope } from './envelope';
+import { findProjectName, type Envelope } from './envelope';
 import { extractProjectIds, getProjectKey, PROJECT_KEY_PREFIX, SETTINGS_KEY } from './keys';
 import { FORMAT_VERSION, migrateDocument } from './migrations';
 import { listKeys, readCopies, writeCopies } from './replication';
@@ -50,12 +50,6 @@ function decodeProject(
     hasIdenticalCopies && formatVersion === FORMAT_VERSION && outlineSchema.safeParse(data).success;
   if (isTrusted) return data as Project;
   return projectSchema.parse(migrateDocument('project', data, formatVersion));
-}
-
-/** Searches the raw text, since it may not be JSON. The project's name precedes its members'. */
-function findProjectName(copies: readonly string[]): string | null {
-  const match = /"name":"((?:[^"\\]|\\["\\])+)"/.exec(copies.join('\n'));
-  return match?.[1]?.replace(/\\(.)/g, '$1') ?? null;
 }
 
 /** Reads every project, oldest first, and repairs each missing, outdated or damaged copy. */

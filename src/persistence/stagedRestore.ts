@@ -1,6 +1,6 @@
 import type { Project } from '../domain/model/project';
 import type { ReplicatedStorage } from '../services/keyValueStore';
-import { serializeNextRevision } from './envelope';
+import { serializeProject } from './envelope';
 import { extractProjectIds, getProjectKey, getStagedKey, STAGED_KEY_PREFIX } from './keys';
 import { hasMarker, removeMarker, setMarker } from './markers';
 import { listKeys, readCopies, removeCopies, writeCopies } from './replication';
@@ -39,7 +39,7 @@ export function settleRestore(storage: ReplicatedStorage): boolean {
 }
 
 function stageProject(storage: ReplicatedStorage, project: Project): boolean {
-  const text = serializeNextRevision(project, readCopies(storage, getProjectKey(project.id)));
+  const text = serializeProject(project, readCopies(storage, getProjectKey(project.id)));
   return writeCopies(storage, getStagedKey(project.id), text) === 'replicated';
 }
 

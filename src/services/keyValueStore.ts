@@ -4,6 +4,8 @@ export interface KeyValueStore {
   setString(key: string, value: string): void;
   removeKey(key: string): void;
   listKeys(): string[];
+  /** The space that the keys and values take. */
+  getSizeBytes(): number;
   /** Returns unused space in the backing file to the system. */
   trimFile(): void;
 }

@@ -13,6 +13,7 @@ function createMmkvStore(configuration: Configuration): KeyValueStore {
       }
     },
     listKeys: () => instance.getAllKeys(),
+    getSizeBytes: () => instance.byteSize,
     trimFile: () => instance.trim(),
   };
 }

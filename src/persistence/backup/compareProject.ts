@@ -12,6 +12,7 @@ const serializeCanonically = memoizeByIdentity((project: Project) =>
 /** A local copy that differs but has the same `updatedAt` counts as newer, so the user is asked. */
 export function compareProject(local: Project | undefined, restored: Project): LocalCopyStatus {
   if (!local) return 'absent';
+  if (local === restored) return 'identical';
   if (local.updatedAt < restored.updatedAt) return 'older';
   const isIdentical =
     local.updatedAt === restored.updatedAt &&

@@ -1,3 +1,57 @@
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import { useEffect, useState } from 'react';
+import { TaskProgress } from '../../components/storage/TaskProgress';
+import { useAppDispatch } from '../../store/hooks';
+import { closeBackup, openBackup, type OpenedBackup } from '../../store/storage/restoreThunks';
+import { Button } from '../../ui/Button';
+import { EmptyState } from '../../ui/EmptyState';
+import { Screen } from '../../ui/Screen';
+import { RefusalNotice } from './RefusalNotice';
+import { RestorePreview } from './RestorePreview';
+
 export function RestoreScreen() {
-  return null;
+  const dispatch = useAppDispatch();
+  const [backup, setBackup] = useState<OpenedBackup | null>(null);
+  const [error, setError] = useState<string | null>(null);
+  /** Null while no file is being picked or read. */
+  const [fraction, setFraction] = useState<number | null>(null);
+
+  useEffect(() => {
+    return () => {
+      if (backup) void dispatch(closeBackup(backup));
+    };
+  }, [backup, dispatch]);
+
+  async function chooseFile() {
+    setError(null);
+    setFraction(0);
+    const result = await dispatch(openBackup(setFraction));
+    setFraction(null);
+    if (result.ok) setBackup(result.value);
+    else setError(result.error);
+  }
+
+  if (backup) return <RestorePreview backup={backup} />;
+  return (
+    <Screen
+      isScrollable
+      footer={
+        <>
+          {fraction ? <TaskProgress label="Reading the file" fraction={fraction} /> : null}
+          <Button
+            label={error ? 'Choose another file' : 'Choose a file'}
+            isBusy={fraction !== null}
+            onPress={chooseFile}
+          />
+        </>
+      }
+    >
+      {error && <RefusalNotice message={error} />}
+      <EmptyState
+        icon={ArchiveRestore}
+        title="Bring projects back"
+        message="Choose a backup, or a project that a teammate exported. You’ll see what it holds before anything changes."
+      />
+    </Screen>
+  );
 }

@@ -2,6 +2,7 @@ import { STORAGE_FULL_MESSAGE } from '../../domain/files/diskSpace';
 import type { Project } from '../../domain/model/project';
 import { createFailure, createSuccess, type Result } from '../../domain/result';
 import { hasUniqueEntryNames } from '../../persistence/backup/entryNames';
+import { sumBytes } from '../../persistence/backup/freeSpace';
 import {
   getOutputDirectory,
   getRestoreDirectory,
@@ -29,6 +30,7 @@ import { projectsSaved } from './storageSlice';
 export interface OpenedBackup extends Backup {
   /** Files that projects on this device lack and that any restore of this backup brings back. */
   recoverableFileCount: number;
+  fileBytes: number;
 }
 
 const TOO_LARGE_MESSAGE =
@@ -47,7 +49,8 @@ function readPickedBackup(
     const backup = await readBackup(services, { path: archivePath, name: file.name });
     if (!backup.ok) return backup;
     const files = await findRestorableFiles(fileSystem, backup.value, selectProjects(getState()));
-    return createSuccess({ ...backup.value, recoverableFileCount: files.length });
+    const fileBytes = sumBytes([...backup.value.entriesByRelativePath.values()]);
+    return createSuccess({ ...backup.value, recoverableFileCount: files.length, fileBytes });
   };
 }
 

@@ -14,6 +14,8 @@ interface UnreadableDocuments {
 interface UnsavedDocuments {
   unsavedProjectIds: string[];
   hasUnsavedSettings: boolean;
+  /** Rises when a save that the user caused fails, but not when an automatic retry does. */
+  failedSaveCount: number;
 }
 
 const initialState: UnreadableDocuments & UnsavedDocuments = {
@@ -21,6 +23,7 @@ const initialState: UnreadableDocuments & UnsavedDocuments = {
   unreadableSettingsCause: null,
   unsavedProjectIds: [],
   hasUnsavedSettings: false,
+  failedSaveCount: 0,
 };
 
 /** Delete all data has removed the documents and the API keys. */
@@ -41,6 +44,9 @@ const storageSlice = createSlice({
     /** Storage now holds the current document of each of these projects. */
     projectsSaved(state, action: PayloadAction<string[]>) {
       forgetProjects(state, action.payload);
+    },
+    saveFailureReported(state) {
+      state.failedSaveCount++;
     },
     settingsSaveFailed(state) {
       state.hasUnsavedSettings = true;
@@ -63,6 +69,7 @@ export const {
   storageLoaded,
   projectSaveFailed,
   projectsSaved,
+  saveFailureReported,
   settingsSaveFailed,
   settingsSaved,
 } = storageSlice.actions;

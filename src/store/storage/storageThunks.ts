@@ -2,6 +2,8 @@ import { STORAGE_FULL_MESSAGE } from '../../domain/files/diskSpace';
 import { ATTACHMENTS_DIRECTORY, getProjectDirectory } from '../../domain/files/paths';
 import { DEFAULT_SETTINGS } from '../../domain/model/settings';
 import { createFailure, createSuccess, type Result } from '../../domain/result';
+import { listAttachments } from '../../persistence/attachments';
+import { sumBytes } from '../../persistence/backup/freeSpace';
 import { getRestoreDirectory } from '../../persistence/backup/readBackup';
 import { saveSettings, saveTombstone } from '../../persistence/documents';
 import { erasePendingDocuments } from '../../persistence/eraseDocuments';
@@ -12,7 +14,7 @@ import { getAbsolutePath } from '../../services/fileSystem';
 import { projectDeleted, projectsLoaded } from '../projectsSlice';
 import { selectProjects, selectSettings } from '../selectors';
 import { settingsLoaded } from '../settingsSlice';
-import { discardPath, removeTemporaryFiles } from '../temporaryFileThunks';
+import { discardPath } from '../temporaryFileThunks';
 import type { AppThunk } from '../types';
 import { cleanUpFiles, purgeDeletedProject, removeStaleApiKeys } from './cleanUpThunks';
 import { allDataDeleted, settingsSaved, storageLoaded } from './storageSlice';
@@ -40,7 +42,6 @@ export function loadStoredData(): AppThunk<Promise<boolean>> {
       removeStaleApiKeys(services),
       ...tombstoneIds.map((projectId) => dispatch(purgeDeletedProject(projectId))),
       dispatch(cleanUpFiles()),
-      dispatch(removeTemporaryFiles()),
       discardPath(fileSystem, getRestoreDirectory(fileSystem)),
     ]).then((results) => results.every(({ status }) => status === 'fulfilled'));
   };
@@ -69,6 +70,18 @@ export function deleteProject(projectId: string): AppThunk<Promise<Result<null>>
     await Promise.allSettled([dispatch(purgeDeletedProject(projectId))]);
     return createSuccess(null);
   };
+}
+
+export interface StorageUsage {
+  documentBytes: number;
+  fileBytes: number;
+}
+
+export function measureStorage(): AppThunk<Promise<StorageUsage>> {
+  return async (_dispatch, _getState, { storage, fileSystem }) => ({
+    documentBytes: storage.primary.getSizeBytes() + storage.replica.getSizeBytes(),
+    fileBytes: sumBytes(await listAttachments(fileSystem)),
+  });
 }
 
 export function deleteAllData(): AppThunk<Promise<Result<null>>> {

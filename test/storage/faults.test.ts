@@ -1,0 +1,269 @@
+import { createFakeServices } from '../../dev/fakes/createFakeServices';
+import { DEFAULT_SETTINGS } from '../../src/domain/model/settings';
+import { addStep } from '../../src/domain/steps/stepEdits';
+import { clockTicked, lifecycleChanged } from '../../src/store/clockSlice';
+import { updateProject } from '../../src/store/projectThunks';
+import { selectProject, selectSettings } from '../../src/store/selectors';
+import { settingsChanged } from '../../src/store/settingsSlice';
+import { saveRetryRequested } from '../../src/store/storage/storageSlice';
+import { resetUnreadableSettings } from '../../src/store/storage/storageThunks';
+import { buildProject, buildStep, MONDAY_0900 } from '../support/builders';
+import {
+  buildProjectWithPhoto,
+  corruptBothCopies,
+  getProjectNames,
+  launchApp,
+  readAttachments,
+  renameProject,
+  setDiskFull,
+  setUpApp,
+} from './support';
+
+const KITCHEN = buildProjectWithPhoto('kitchen');
+const GARDEN = buildProjectWithPhoto('garden');
+const KITCHEN_KEY = 'project/kitchen';
+
+function writeBothCopies({ storage }, key: string, envelope) {
+  storage.primary.setString(key, JSON.stringify(envelope));
+  storage.replica.setString(key, JSON.stringify(envelope));
+}
+
+describe('saving', () => {
+  test('40 added steps are all there when the process ends after the last one', async () => {
+    const { services, store } = await setUpApp([buildProject()]);
+    for (let index = 0; index < 40; index++) {
+      const input = buildStep({ title: `Step ${index}` });
+      store.dispatch(
+        updateProject('project', (project, context) => addStep(project, input, context)),
+      );
+    }
+
+    const nextStore = await launchApp(services);
+
+    expect(selectProject(nextStore.getState(), 'project').steps).toHaveLength(40);
+  });
+
+  test('a change writes only its own document', async () => {
+    const { services, store } = await setUpApp([KITCHEN, GARDEN]);
+    const writtenKeys = [];
+    services.storage.primary.setWriteHook((key) => writtenKeys.push(key));
+
+    renameProject(store, 'kitchen', 'pantry');
+
+    expect(writtenKeys).toEqual([KITCHEN_KEY]);
+  });
+
+  test('a launch on intact storage writes nothing', async () => {
+    const { services } = await setUpApp([KITCHEN], { notifyStart: false });
+    const writtenKeys = [];
+    services.storage.primary.setWriteHook((key) => writtenKeys.push(key));
+
+    await launchApp(services);
+
+    expect(writtenKeys).toEqual([]);
+  });
+
+  test('going to the background compacts the file that Android backs up', async () => {
+    const { services, store } = await setUpApp([KITCHEN]);
+    const trimFile = jest.spyOn(services.storage.primary, 'trimFile');
+
+    store.dispatch(lifecycleChanged('background'));
+
+    expect(trimFile).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe.each([
+  ['primary', 'replica'],
+  ['replica', 'primary'],
+])('when the %s is faulty', (faultyName, intactName) => {
+  test.each([
+    ['corrupt', (instance) => instance.corruptValue(KITCHEN_KEY)],
+    ['empty', (instance) => instance.discardValues()],
+  ])('a %s copy is read from the other instance and repaired', async (_fault, damage) => {
+    const { services, store } = await setUpApp([KITCHEN]);
+    renameProject(store, 'kitchen', 'pantry');
+    damage(services.storage[faultyName]);
+
+    await launchApp(services);
+    services.storage[intactName].discardValues();
+
+    expect(getProjectNames(await launchApp(services))).toEqual(['pantry']);
+  });
+
+  test('an outdated copy loses to the higher revision', async () => {
+    const { services, store } = await setUpApp([KITCHEN]);
+    const outdatedText = services.storage[faultyName].getString(KITCHEN_KEY);
+    renameProject(store, 'kitchen', 'pantry');
+    services.storage[faultyName].setString(KITCHEN_KEY, outdatedText);
+
+    expect(getProjectNames(await launchApp(services))).toEqual(['pantry']);
+  });
+
+  test('the settings survive', async () => {
+    const { services } = await setUpApp([], { ownMemberName: 'Mina' });
+    services.storage[faultyName].corruptValue('settings');
+
+    const store = await launchApp(services);
+
+    expect(selectSettings(store.getState()).ownMemberName).toBe('Mina');
+  });
+});
+
+test('a replica that is damaged but still valid loses to the primary', async () => {
+  const { services } = await setUpApp([KITCHEN]);
+  const { replica } = services.storage;
+  const text = replica.getString(KITCHEN_KEY);
+  replica.setString(KITCHEN_KEY, text.replace('"name":"kitchen"', '"name":"kitchxn"'));
+
+  expect(getProjectNames(await launchApp(services))).toEqual(['kitchen']);
+});
+
+test('a lone copy with a malformed step is reported instead of replicated', async () => {
+  const { services } = await setUpApp([{ ...KITCHEN, steps: [{ id: 'a' }] }]);
+  services.storage.primary.discardValues();
+
+  const store = await launchApp(services);
+
+  expect(store.getState().storage.unreadableProjects).toMatchObject([{ id: 'kitchen' }]);
+});
+
+describe('a project that is unreadable in both instances', () => {
+  test('is reported by name while the others open', async () => {
+    const { services } = await setUpApp([KITCHEN, GARDEN]);
+    corruptBothCopies(services, KITCHEN_KEY);
+
+    const store = await launchApp(services);
+
+    expect(getProjectNames(store)).toEqual(['garden']);
+    expect(store.getState().storage.unreadableProjects).toEqual([
+      { id: 'kitchen', name: 'kitchen', cause: 'damaged' },
+    ]);
+  });
+
+  test('keeps its stored text and its files', async () => {
+    const { services } = await setUpApp([KITCHEN, GARDEN]);
+    corruptBothCopies(services, KITCHEN_KEY);
+    const text = services.storage.primary.getString(KITCHEN_KEY);
+
+    await launchApp(services);
+
+    expect(services.storage.primary.getString(KITCHEN_KEY)).toBe(text);
+    expect(Object.keys(readAttachments(services))).toContain(KITCHEN.files[0].relativePath);
+  });
+
+  test.each([
+    ['a newer format', 'newerVersion', { formatVersion: 99, data: KITCHEN }],
+    ['no steps array', 'damaged', { formatVersion: 1, data: { ...KITCHEN, steps: null } }],
+    ['missing fields', 'damaged', { formatVersion: 1, data: { id: 'kitchen' } }],
+    ['another project', 'damaged', { formatVersion: 1, data: GARDEN }],
+  ])('with %s has the cause %s', async (_fault, cause, envelope) => {
+    const { services } = await setUpApp([KITCHEN]);
+    writeBothCopies(services, KITCHEN_KEY, { revision: 2, ...envelope });
+
+    const store = await launchApp(services);
+
+    expect(store.getState().storage.unreadableProjects).toMatchObject([{ id: 'kitchen', cause }]);
+  });
+});
+
+describe('unreadable settings', () => {
+  async function launchWithUnreadableSettings() {
+    const { services } = await setUpApp([], { ownMemberName: 'Mina' });
+    corruptBothCopies(services, 'settings');
+    return { services, store: await launchApp(services) };
+  }
+
+  test('are reported, and the defaults apply', async () => {
+    const { store } = await launchWithUnreadableSettings();
+
+    expect(store.getState().storage.unreadableSettingsCause).toBe('damaged');
+    expect(selectSettings(store.getState())).toEqual(DEFAULT_SETTINGS);
+  });
+
+  test('are not overwritten by a change', async () => {
+    const { services, store } = await launchWithUnreadableSettings();
+    const text = services.storage.primary.getString('settings');
+
+    store.dispatch(settingsChanged({ notifyStart: false }));
+
+    expect(services.storage.primary.getString('settings')).toBe(text);
+  });
+
+  test('are replaced by a reset', async () => {
+    const { services, store } = await launchWithUnreadableSettings();
+
+    store.dispatch(resetUnreadableSettings());
+
+    const nextStore = await launchApp(services);
+    expect(nextStore.getState().storage.unreadableSettingsCause).toBeNull();
+  });
+});
+
+describe('a full disk', () => {
+  async function changeOnFullDisk() {
+    const app = await setUpApp([KITCHEN, GARDEN]);
+    setDiskFull(app.services, true);
+    renameProject(app.store, 'kitchen', 'pantry');
+    app.store.dispatch(settingsChanged({ ownMemberName: 'Mina' }));
+    return app;
+  }
+
+  test('reports exactly the unsaved documents', async () => {
+    const { store } = await changeOnFullDisk();
+
+    expect(store.getState().storage).toMatchObject({
+      unsavedProjectIds: ['kitchen'],
+      hasUnsavedSettings: true,
+    });
+  });
+
+  test('keeps the last saved version', async () => {
+    const { services } = await changeOnFullDisk();
+
+    expect(getProjectNames(await launchApp(services))).toEqual(['kitchen', 'garden']);
+  });
+
+  test.each([
+    ['Retry', saveRetryRequested()],
+    ['the next minute', clockTicked(MONDAY_0900)],
+    ['a return to the foreground', lifecycleChanged('foreground')],
+  ])('saves the changes at %s once there is room', async (_trigger, action) => {
+    const { services, store } = await changeOnFullDisk();
+    setDiskFull(services, false);
+
+    store.dispatch(action);
+
+    const nextStore = await launchApp(services);
+    expect(getProjectNames(nextStore)).toEqual(['pantry', 'garden']);
+    expect(selectSettings(nextStore.getState()).ownMemberName).toBe('Mina');
+  });
+
+  test('does not keep a lone copy from opening', async () => {
+    const { services } = await setUpApp([KITCHEN]);
+    services.storage.replica.discardValues();
+    setDiskFull(services, true);
+
+    expect(getProjectNames(await launchApp(services))).toEqual(['kitchen']);
+  });
+});
+
+test('files are still found after the documents directory moves', async () => {
+  const { services } = await setUpApp([KITCHEN]);
+  const attachments = readAttachments(services);
+  services.fileSystem.moveDocumentsDirectory('/updated/documents');
+
+  await launchApp(services);
+
+  expect(readAttachments(services)).toEqual(attachments);
+});
+
+test('an Android cloud restore, which brings only the primary, opens every project', async () => {
+  const { services: oldDevice } = await setUpApp([KITCHEN, { ...GARDEN, isArchived: true }]);
+  const newDevice = createFakeServices({ now: MONDAY_0900 });
+  newDevice.storage.primary = oldDevice.storage.primary;
+
+  const store = await launchApp(newDevice);
+
+  expect(store.getState().projects.items).toEqual([KITCHEN, { ...GARDEN, isArchived: true }]);
+});

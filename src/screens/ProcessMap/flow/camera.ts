@@ -13,7 +13,9 @@ export interface CameraBounds {
   viewport: Size;
 }
 
-const MAX_SCALE = 2.5;
+export const MAX_SCALE = 2.5;
+/** A node is a 44-point touch target from here. Below it, a tap zooms in. */
+export const MIN_PRESSABLE_SCALE = 0.55;
 const VIEWPORT_PADDING = 12;
 /** Node titles are 9 points tall here. */
 const MIN_LEGIBLE_SCALE = 0.7;

@@ -1,0 +1,95 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { useSchedule } from '../../../components/hooks/useSchedule';
+import { useTimeFormatter } from '../../../components/hooks/useTimeFormatter';
+import type { Project } from '../../../domain/model/project';
+import { Separator } from '../../../ui/Card';
+import { createThemedStyles, RADIUS, SPACE } from '../../../ui/theme';
+import { createTicks } from './ticks';
+import { getTimeRange, isOnAxis, listNonWorkingIntervals } from './timeAxis';
+import { TimelineGrid, type TimelineMarks } from './TimelineGrid';
+import { TICK_LABEL_WIDTH, TimelineHeader } from './TimelineHeader';
+import { TimelineLegend } from './TimelineLegend';
+import { TimelineRow } from './TimelineRow';
+
+const TITLE_COLUMN_SHARE = 0.38;
+const MAX_TITLE_COLUMN_WIDTH = 220;
+
+interface TimelineViewProps {
+  /** Must have at least one step. */
+  project: Project;
+  onOpenStep: (stepId: string) => void;
+}
+
+function TimelineChart({ project, width, onOpenStep }: TimelineViewProps & { width: number }) {
+  const styles = useStyles();
+  const formatter = useTimeFormatter();
+  const schedule = useSchedule(project);
+  const { now } = schedule;
+  const titleColumnWidth = Math.min(MAX_TITLE_COLUMN_WIDTH, width * TITLE_COLUMN_SHARE);
+  const axis = { ...getTimeRange(project, schedule), width: width - titleColumnWidth };
+  const marks: TimelineMarks = {
+    axis,
+    ticks: createTicks(axis, TICK_LABEL_WIDTH, formatter),
+    nonWorkingIntervals: listNonWorkingIntervals(project.calendar, axis),
+    nowLine: !schedule.isComplete && isOnAxis(axis, now) ? now : null,
+    dueLine: isOnAxis(axis, project.dueAt) ? project.dueAt : null,
+  };
+
+  return (
+    <>
+      <TimelineHeader {...marks} />
+      <Separator />
+      <View style={styles.rows}>
+        <TimelineGrid {...marks} />
+        <FlashList
+          data={schedule.steps}
+          keyExtractor={({ step }) => step.id}
+          ItemSeparatorComponent={Separator}
+          renderItem={({ item }) => (
+            <TimelineRow
+              project={project}
+              scheduledStep={item}
+              axis={axis}
+              now={now}
+              onOpenStep={onOpenStep}
+            />
+          )}
+        />
+      </View>
+      <Separator />
+      <TimelineLegend project={project} schedule={schedule} marks={marks} />
+    </>
+  );
+}
+
+/** A bar for each step, in map order, on an axis that fits the project. It fills its parent. */
+export function TimelineView(props: TimelineViewProps) {
+  const styles = useStyles();
+  const [width, setWidth] = useState(0);
+  return (
+    <View
+      testID="timeline-view"
+      onLayout={({ nativeEvent: { layout } }) => {
+        // A hidden screen can report an empty size, which would reset the scroll position.
+        if (layout.width > 0) setWidth(layout.width);
+      }}
+      style={styles.card}
+    >
+      {width > 0 && <TimelineChart {...props} width={width} />}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  card: {
+    flex: 1,
+    marginHorizontal: SPACE.lg,
+    marginVertical: SPACE.xs,
+    borderRadius: RADIUS.card,
+    backgroundColor: colors.surface,
+    overflow: 'hidden',
+  },
+  rows: { flex: 1 },
+}));

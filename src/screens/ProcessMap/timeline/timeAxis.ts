@@ -1,0 +1,63 @@
+import type { Interval } from '../../../domain/calendar/shifts';
+import { listWorkingIntervals } from '../../../domain/calendar/workingTime';
+import type { Project, WorkCalendar } from '../../../domain/model/project';
+import type { Schedule } from '../../../domain/schedule/types';
+import { DAY_MS, HOUR_MS, type Instant } from '../../../domain/time';
+
+/** A time range drawn across `width` points. */
+export interface TimeAxis extends Interval {
+  width: number;
+}
+
+const RANGE_PADDING = 0.04;
+const MIN_SHADING_WIDTH = 5;
+/** On a longer axis even a week off is too narrow to shade. */
+const MAX_SHADED_SPAN_MS = 365 * DAY_MS;
+
+export function getAxisX(axis: TimeAxis, instant: Instant): number {
+  return ((instant - axis.start) / (axis.end - axis.start)) * axis.width;
+}
+
+/** The horizontal style of a view that covers `interval`. */
+export function getAxisExtent(axis: TimeAxis, { start, end }: Interval, minWidth = 0) {
+  const left = getAxisX(axis, start);
+  return { left, width: Math.max(minWidth, getAxisX(axis, end) - left) };
+}
+
+export function isOnAxis(axis: TimeAxis, instant: Instant | null): instant is Instant {
+  return instant !== null && instant >= axis.start && instant <= axis.end;
+}
+
+/** Covers every bar, and now and the due date unless they would halve the width of the bars. */
+export function getTimeRange(project: Project, schedule: Schedule): Interval {
+  const barTimes = schedule.steps.flatMap(({ step, plannedStart, expectedEnd }) => {
+    const baselineWindow = project.baseline?.windowsByStepId[step.id];
+    const baselineTimes = baselineWindow ? [baselineWindow.start, baselineWindow.end] : [];
+    return [plannedStart, expectedEnd, ...baselineTimes];
+  });
+  const barStart = Math.min(...barTimes);
+  const barEnd = Math.max(barStart + HOUR_MS, ...barTimes);
+  const barSpan = barEnd - barStart;
+
+  const markerTimes = [schedule.isComplete ? null : schedule.now, project.dueAt]
+    .filter((time) => time !== null)
+    .filter((time) => time >= barStart - barSpan && time <= barEnd + barSpan);
+  const start = Math.min(barStart, ...markerTimes);
+  const end = Math.max(barEnd, ...markerTimes);
+  const padding = Math.round((end - start) * RANGE_PADDING);
+  return { start: start - padding, end: end + padding };
+}
+
+/** The non-working periods that are wide enough to shade: on a long axis, weekends but not nights. */
+export function listNonWorkingIntervals(calendar: WorkCalendar | null, axis: TimeAxis): Interval[] {
+  const spanMs = axis.end - axis.start;
+  if (spanMs > MAX_SHADED_SPAN_MS) return [];
+  const gaps: Interval[] = [];
+  let gapStart = axis.start;
+  for (const { start, end } of listWorkingIntervals(calendar, axis.start, axis.end)) {
+    gaps.push({ start: gapStart, end: start });
+    gapStart = end;
+  }
+  gaps.push({ start: gapStart, end: axis.end });
+  return gaps.filter((gap) => getAxisExtent(axis, gap).width >= MIN_SHADING_WIDTH);
+}

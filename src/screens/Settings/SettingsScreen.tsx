@@ -5,6 +5,7 @@ import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { SPACE } from '../../ui/theme';
 import { AiSettingsSection } from './ai/AiSettingsSection';
+import { DataSettingsSection } from './data/DataSettingsSection';
 import { NotificationsSection } from './NotificationsSection';
 import { PermissionsSection } from './PermissionsSection';
 import { PrivacySection } from './PrivacySection';
@@ -15,6 +16,7 @@ export function SettingsScreen() {
       <AiSettingsSection />
       <NotificationsSection />
       <PermissionsSection />
+      <DataSettingsSection />
       <PrivacySection />
       <Text variant="caption" color="textSecondary" isCentered style={styles.version}>
         {appManifest.displayName} {packageManifest.version}

@@ -10,10 +10,14 @@ import { hasWorkBegun } from '../../domain/model/lookups';
 import { Button } from '../../ui/Button';
 import { ButtonRow } from '../../ui/ButtonRow';
 import { EmptyState } from '../../ui/EmptyState';
+import { Header } from '../../ui/Header';
 import { Screen } from '../../ui/Screen';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { SPACE } from '../../ui/theme';
+import { ExportImageButton } from './export/ExportImageButton';
+import { FlowView } from './flow/FlowView';
 import { StepsView } from './steps/StepsView';
+import { TimelineView } from './timeline/TimelineView';
 
 const VIEW_OPTIONS = [
   { value: 'steps', label: 'Steps' },
@@ -55,6 +59,7 @@ function ProcessMap({ project, navigation }: ProjectScreenProps<'ProcessMap'>) {
   if (project.steps.length === 0) {
     return (
       <Screen isScrollable footer={mainButtons}>
+        <Header />
         <EmptyState
           icon={Workflow}
           title="No steps yet"
@@ -87,12 +92,17 @@ function ProcessMap({ project, navigation }: ProjectScreenProps<'ProcessMap'>) {
         </>
       }
     >
+      <Header>
+        <ExportImageButton project={project} />
+      </Header>
       <View style={styles.segments}>
         <SegmentedControl options={VIEW_OPTIONS} value={view} onChange={setView} />
       </View>
       {view === 'steps' && (
         <StepsView project={project} onOpenStep={openStep} onPasteSteps={openPasteSteps} />
       )}
+      {view === 'flow' && <FlowView project={project} onOpenStep={openStep} />}
+      {view === 'timeline' && <TimelineView project={project} onOpenStep={openStep} />}
     </Screen>
   );
 }

@@ -18,6 +18,10 @@ const HERMESC_PATH_BY_HOST: Record<string, string> = {
   'win32-x64': 'win64-bin/hermesc.exe',
 };
 
+interface IndexSourceMap {
+  sections: { map: { sources: string[] } }[];
+}
+
 async function buildBundle(platform: NativePlatform): Promise<string> {
   const outputDirectory = path.join('dist', platform);
   const bundlePath = path.join(outputDirectory, 'index.bundle');
@@ -37,8 +41,9 @@ async function buildBundle(platform: NativePlatform): Promise<string> {
 }
 
 function assertReleaseSources(bundlePath: string): void {
-  const sourceMap: { sources: string[] } = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8'));
-  const developmentSources = findDevelopmentSources(sourceMap.sources, process.cwd());
+  const { sections }: IndexSourceMap = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8'));
+  const sourcePaths = sections.flatMap(({ map }) => map.sources);
+  const developmentSources = findDevelopmentSources(sourcePaths, process.cwd());
   if (developmentSources.length > 0) {
     throw new Error(`${bundlePath} contains development code: ${developmentSources.join(', ')}`);
   }

@@ -1,20 +1,21 @@
-import type { ReplicatedStorage } from '../services/keyValueStore';
+import type { KeyValueStore, ReplicatedStorage } from '../services/keyValueStore';
 
 /** `unreplicated` means that only the primary holds the value. */
 export type WriteOutcome = 'replicated' | 'unreplicated' | 'failed';
 
+function writeCopy(instance: KeyValueStore, key: string, text: string): boolean {
+  try {
+    // A kill during a write can empty the instance, so a repair must not write to the intact one.
+    if (instance.getString(key) !== text) instance.setString(key, text);
+    return true;
+  } catch {
+    return false;
+  }
+}
+
 export function writeCopies(storage: ReplicatedStorage, key: string, text: string): WriteOutcome {
-  try {
-    storage.primary.setString(key, text);
-  } catch {
-    return 'failed';
-  }
-  try {
-    storage.replica.setString(key, text);
-  } catch {
-    return 'unreplicated';
-  }
-  return 'replicated';
+  if (!writeCopy(storage.primary, key, text)) return 'failed';
+  return writeCopy(storage.replica, key, text) ? 'replicated' : 'unreplicated';
 }
 
 /** The copies that exist, the primary's first. */

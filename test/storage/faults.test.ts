@@ -91,6 +91,17 @@ describe.each([
     expect(getProjectNames(await launchApp(services))).toEqual(['pantry']);
   });
 
+  test('the repair does not write to the intact instance', async () => {
+    const { services } = await setUpApp([KITCHEN], { notifyStart: false });
+    services.storage[faultyName].discardValues();
+    const writeHook = jest.fn();
+    services.storage[intactName].setWriteHook(writeHook);
+
+    await launchApp(services);
+
+    expect(writeHook).not.toHaveBeenCalled();
+  });
+
   test('an outdated copy loses to the higher revision', async () => {
     const { services, store } = await setUpApp([KITCHEN]);
     const outdatedText = services.storage[faultyName].getString(KITCHEN_KEY);

@@ -9,8 +9,10 @@ import type { AppThunk } from '../types';
 
 /** The iOS keychain outlives the app, so its keys may belong to an earlier installation. */
 export async function removeStaleApiKeys({ storage, secrets }: Services): Promise<void> {
-  if (hasMarker(storage, 'installed')) return;
-  await Promise.all(AI_PROVIDER_IDS.map((providerId) => secrets.removeApiKey(providerId)));
+  if (!hasMarker(storage, 'installed')) {
+    await Promise.all(AI_PROVIDER_IDS.map((providerId) => secrets.removeApiKey(providerId)));
+  }
+  // This also repairs a marker that only one instance holds.
   setMarker(storage, 'installed');
 }
 

@@ -5,6 +5,8 @@ import { MAX_LENGTH, MAX_MEMBER_COUNT } from '../limits';
 import { findMember } from '../model/lookups';
 import type { Project, Step } from '../model/project';
 import { createFailure, createSuccess, type Result } from '../result';
+import { replaceSteps } from '../steps/replaceSteps';
+import { patchSteps } from '../steps/stepPatches';
 import { collapseWhitespace, getNameKey } from '../text';
 import { validateRequiredText } from '../validation';
 import { getNextMemberColor } from './memberColors';
@@ -25,11 +27,16 @@ export function validateMemberName(
   return validateRequiredText(collapseWhitespace(name), MAX_LENGTH.memberName, 'Enter a name.');
 }
 
+/** Text for the user when `project` cannot take another member. */
+export function getMemberLimitError(project: Project): string | undefined {
+  if (project.members.length < MAX_MEMBER_COUNT) return undefined;
+  return `A project can have up to ${MAX_MEMBER_COUNT} members.`;
+}
+
 /** The new member is the last of `project.members`. */
 export function addMember(project: Project, name: string, context: ChangeContext): Result<Project> {
-  if (project.members.length >= MAX_MEMBER_COUNT) {
-    return createFailure(`A project can have up to ${MAX_MEMBER_COUNT} members.`);
-  }
+  const limitError = getMemberLimitError(project);
+  if (limitError) return createFailure(limitError);
   const validName = validateMemberName(project, name);
   if (!validName.ok) return validName;
 
@@ -71,6 +78,21 @@ export function renameMember(project: Project, memberId: string, name: string): 
 
 export function getOpenAssignedSteps(project: Project, memberId: string): Step[] {
   return project.steps.filter((step) => step.assigneeId === memberId && step.finishedAt === null);
+}
+
+/** A null `assigneeId` leaves the steps unassigned. Done steps keep their assignee. */
+export function reassignOpenSteps(
+  project: Project,
+  memberId: string,
+  assigneeId: string | null,
+  context: ChangeContext,
+): Result<Project> {
+  if (assigneeId !== null && !findMember(project, assigneeId)) return MEMBER_DELETED_FAILURE;
+  const openSteps = new Set(getOpenAssignedSteps(project, memberId));
+  const { steps } = patchSteps(project, (step) =>
+    openSteps.has(step) ? { assigneeId } : undefined,
+  );
+  return replaceSteps(project, steps, context);
 }
 
 /** Refused while the member has open steps. Records and comments keep the name. */

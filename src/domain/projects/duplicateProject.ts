@@ -20,6 +20,11 @@ function shiftInstant(instant: Instant | null, from: Instant, to: Instant): Inst
   return addDays(instant, dayCount).getTime() + timeOfDayShiftMs;
 }
 
+/** The due date of a run that starts at `startAt`: as long after its start as in `source`. */
+export function getRunDueAt(source: Project, startAt: Instant): Instant | null {
+  return shiftInstant(source.dueAt, source.startAt, startAt);
+}
+
 /** A new, unstarted run of the same process: the plan and the members, and nothing that happened. */
 export function duplicateProject(
   source: Project,
@@ -39,7 +44,7 @@ export function duplicateProject(
     name,
     description: source.description,
     startAt,
-    dueAt: shiftInstant(source.dueAt, source.startAt, startAt),
+    dueAt: getRunDueAt(source, startAt),
     createdAt: context.now,
     calendar: source.calendar,
     resourceLeveling: source.resourceLeveling,

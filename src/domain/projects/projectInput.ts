@@ -1,3 +1,4 @@
+import { addDays } from 'date-fns/addDays';
 import type { ChangeContext } from '../changeContext';
 import { MAX_LENGTH } from '../limits';
 import { createProject } from '../model/factories';
@@ -7,6 +8,8 @@ import { preserveElapsedDelays } from '../steps/elapsedDelays';
 import { collapseWhitespace } from '../text';
 import type { Instant } from '../time';
 import { combineFieldResults, validateOptionalText, validateRequiredText } from '../validation';
+import { duplicateProject, getRunDueAt } from './duplicateProject';
+import { suggestRunName } from './suggestRunName';
 
 /** The fields of the project form, both as typed and after validation. */
 export type ProjectInput = Pick<
@@ -15,6 +18,7 @@ export type ProjectInput = Pick<
 >;
 
 const DEFAULT_START_HOUR = 9;
+const DEFAULT_DUE_HOUR = 17;
 
 /** A null `project` gives the values for a new one, which starts today at 09:00. */
 export function getProjectFormValues(project: Project | null, now: Instant): ProjectInput {
@@ -25,6 +29,25 @@ export function getProjectFormValues(project: Project | null, now: Instant): Pro
     dueAt: project?.dueAt ?? null,
     calendar: project?.calendar ?? null,
     resourceLeveling: project?.resourceLeveling ?? false,
+  };
+}
+
+/** A week after the start or after today, whichever is later, at 17:00. */
+export function getDefaultDueAt(startAt: Instant, now: Instant): Instant {
+  return addDays(Math.max(startAt, now), 7).setHours(DEFAULT_DUE_HOUR, 0, 0, 0);
+}
+
+/** The form values for a copy of `source` that starts at `startAt`. */
+export function getCopyFormValues(
+  source: Project,
+  startAt: Instant,
+  namesInUse: readonly string[],
+): ProjectInput {
+  return {
+    ...getProjectFormValues(source, startAt),
+    name: suggestRunName(source.name, namesInUse),
+    startAt,
+    dueAt: getRunDueAt(source, startAt),
   };
 }
 
@@ -62,7 +85,13 @@ export function validateProjectForm(
   });
 }
 
-export function createProjectFromInput(input: ProjectInput, context: ChangeContext): Project {
+/** With a `source`, the project is a new run of that process, with its steps and members. */
+export function createProjectFromInput(
+  input: ProjectInput,
+  context: ChangeContext,
+  source?: Project,
+): Project {
+  if (source) return { ...duplicateProject(source, input, context), ...input };
   return createProject({ ...input, id: context.createId(), createdAt: context.now });
 }
 

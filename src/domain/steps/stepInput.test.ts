@@ -151,7 +151,7 @@ describe('getPredecessorOptions', () => {
   test('numbers the options by their row in the map', () => {
     const options = getPredecessorOptions(project, findStep(project, 'b'), now);
 
-    expect(options.map(({ rowNumber }) => rowNumber)).toEqual([1, 3, 4]);
+    expect(options.map(({ label }) => label)).toEqual(['A', 'C', 'D']);
   });
 });
 

@@ -1,4 +1,6 @@
+import { addDays } from 'date-fns/addDays';
 import { formatDuration } from '../format/quantities';
+import { groupBy } from '../groupBy';
 import { MAX_EST_HOURS, MAX_LENGTH, MIN_EST_HOURS } from '../limits';
 import { findMember, findStep } from '../model/lookups';
 import type { Project, Step } from '../model/project';
@@ -6,8 +8,9 @@ import { parseDuration } from '../parseDuration';
 import { createFailure, createSuccess, type FieldErrors, type Result } from '../result';
 import { getSchedule } from '../schedule/getSchedule';
 import { getDescendantIds } from '../stepGraph';
-import { collapseWhitespace } from '../text';
+import { collapseWhitespace, getNameKey } from '../text';
 import type { Instant } from '../time';
+import { getMinuteOfDay, setMinuteOfDay } from '../timeOfDay';
 import { combineFieldResults, validateOptionalText, validateRequiredText } from '../validation';
 import { hasRecordedProgress, isStepDone } from './stepProgress';
 
@@ -22,8 +25,8 @@ export type StepFormValues = Omit<StepInput, 'estHours'> & { estHours: string };
 
 export interface PredecessorOption {
   step: Step;
-  /** The step's position in the map, from 1. */
-  rowNumber: number;
+  /** The title, followed by the row number when another step has the same title. */
+  label: string;
   /** Text for the user; null when the step can be chosen. */
   disabledReason: string | null;
 }
@@ -41,6 +44,12 @@ export function getStepFormValues(project: Project, step: Step | null): StepForm
     earliestStartAt: step?.earliestStartAt ?? null,
     notes: step?.notes ?? '',
   };
+}
+
+/** The day after the project's start or after today, whichever is later, at the start's time of day. */
+export function getDefaultEarliestStart({ startAt }: Project, now: Instant): Instant {
+  const day = addDays(Math.max(startAt, now), 1).getTime();
+  return setMinuteOfDay(day, getMinuteOfDay(startAt));
 }
 
 /** The reason, for the user, that each read-only field of `step` cannot change. */
@@ -64,6 +73,7 @@ export function getPredecessorOptions(
 ): PredecessorOption[] {
   const schedule = getSchedule(project, now);
   const descendantIds = step ? getDescendantIds(project.steps, step.id) : new Set<string>();
+  const stepsByTitleKey = groupBy(project.steps, ({ title }) => getNameKey(title));
   const isStarted = step !== null && hasRecordedProgress(project, step);
 
   function getDisabledReason(candidateId: string): string | null {
@@ -72,10 +82,15 @@ export function getPredecessorOptions(
     return isStepDone(schedule, candidateId) ? null : 'Not done, and this step has started';
   }
 
+  function getLabel({ title }: Step, rowNumber: number): string {
+    const isUnique = stepsByTitleKey.get(getNameKey(title))?.length === 1;
+    return isUnique ? title : `${title} (row ${rowNumber})`;
+  }
+
   return project.steps
     .map((candidate, index) => ({
       step: candidate,
-      rowNumber: index + 1,
+      label: getLabel(candidate, index + 1),
       disabledReason: getDisabledReason(candidate.id),
     }))
     .filter((option) => option.step.id !== step?.id);
@@ -107,7 +122,7 @@ function validatePredecessors(
     (option) => option.disabledReason !== null && selectedIds.has(option.step.id),
   );
   return disabledOption
-    ? createFailure(`Remove ${disabledOption.step.title}. ${disabledOption.disabledReason}.`)
+    ? createFailure(`Remove ${disabledOption.label}. ${disabledOption.disabledReason}.`)
     : createSuccess([...selectedIds]);
 }
 

@@ -148,10 +148,12 @@ describe('getPredecessorOptions', () => {
     });
   });
 
-  test('numbers the options by their row in the map', () => {
-    const options = getPredecessorOptions(project, findStep(project, 'b'), now);
+  test('adds the row number to a repeated title', () => {
+    const steps = buildSteps('a:1 b:1 c:1 d:1', { a: { title: 'Review' }, d: { title: 'review' } });
 
-    expect(options.map(({ label }) => label)).toEqual(['A', 'C', 'D']);
+    const options = getPredecessorOptions(buildProject({ steps }), steps[1], now);
+
+    expect(options.map(({ label }) => label)).toEqual(['Review (row 1)', 'C', 'review (row 4)']);
   });
 });
 

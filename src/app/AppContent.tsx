@@ -1,6 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { StatusBar } from 'react-native';
+import { SaveFailureToast } from '../components/storage/SaveFailureToast';
 import { ConfirmProvider } from '../ui/sheet/ConfirmProvider';
 import { useTheme } from '../ui/theme';
 import { ToastProvider } from '../ui/toast/ToastProvider';
@@ -18,6 +19,7 @@ export function AppContent() {
         <ConfirmProvider>
           <RootNavigator />
         </ConfirmProvider>
+        <SaveFailureToast />
       </ToastProvider>
     </NavigationContainer>
   );

@@ -18,10 +18,12 @@ import { SettingsScreen } from '../screens/Settings/SettingsScreen';
 import { StepDetailScreen } from '../screens/StepDetail/StepDetailScreen';
 import { StepEditorScreen } from '../screens/StepEditor/StepEditorScreen';
 import { TYPOGRAPHY, useTheme } from '../ui/theme';
+import { useNotificationPresses } from './useNotificationPresses';
 
 const Stack = createNativeStackNavigator<RouteParams>();
 
 export function RootNavigator() {
+  useNotificationPresses();
   const { colors } = useTheme();
   const { fontSize, fontWeight } = TYPOGRAPHY.headline;
   return (

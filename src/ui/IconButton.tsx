@@ -8,6 +8,7 @@ interface IconButtonProps {
   label: string;
   onPress: () => void;
   color?: ColorName;
+  size?: number;
   isDisabled?: boolean;
 }
 
@@ -16,6 +17,7 @@ export function IconButton({
   label,
   onPress,
   color = 'accent',
+  size = 22,
   isDisabled,
 }: IconButtonProps) {
   return (
@@ -25,7 +27,7 @@ export function IconButton({
       onPress={() => onPress()}
       style={styles.button}
     >
-      <Icon glyph={icon} color={color} size={22} />
+      <Icon glyph={icon} color={color} size={size} />
     </Touchable>
   );
 }

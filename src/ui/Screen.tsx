@@ -1,26 +1,38 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import { useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import {
   KeyboardAvoidingView,
   KeyboardAwareScrollView,
   KeyboardStickyView,
+  type KeyboardAwareScrollViewRef,
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, SPACE } from './theme';
 import { useToastAnchor } from './toast/toastAnchor';
 
+/** Leaves room under the focused field for its error or its own button. */
+const FOCUSED_FIELD_CLEARANCE = 72;
+
 interface ScreenProps {
   children: ReactNode;
   /** Scrolls the children inside the standard margins and keeps the focused field visible. */
   isScrollable?: boolean;
+  scrollRef?: Ref<KeyboardAwareScrollViewRef>;
   /** The main action. It stays above the keyboard, the home indicator and under any toast. */
   footer?: ReactNode;
   footerStyle?: StyleProp<ViewStyle>;
   contentStyle?: StyleProp<ViewStyle>;
 }
 
-export function Screen({ children, isScrollable, footer, footerStyle, contentStyle }: ScreenProps) {
+export function Screen({
+  children,
+  isScrollable,
+  scrollRef,
+  footer,
+  footerStyle,
+  contentStyle,
+}: ScreenProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
@@ -56,7 +68,8 @@ export function Screen({ children, isScrollable, footer, footerStyle, contentSty
   return (
     <View style={screenStyle}>
       <KeyboardAwareScrollView
-        bottomOffset={footerHeight - insets.bottom + SPACE.xxl}
+        ref={scrollRef}
+        bottomOffset={footerHeight - insets.bottom + FOCUSED_FIELD_CLEARANCE}
         keyboardShouldPersistTaps="handled"
         style={styles.content}
         contentContainerStyle={[SCREEN_STYLES.scrollContent, styles.grown, contentStyle]}

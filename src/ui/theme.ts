@@ -62,6 +62,9 @@ export const SPACE = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 export const RADIUS = { control: 12, button: 16, card: 18, sheet: 24, pill: 999 } as const;
 export const MIN_TOUCH_SIZE = Platform.OS === 'android' ? 48 : 44;
 
+/** The longest interval between the taps of a double tap. */
+export const DOUBLE_TAP_MS = 450;
+
 export const SHADOW = {
   raised: '0 1px 3px rgba(14, 15, 19, 0.12)',
   floating: '0 8px 24px rgba(14, 15, 19, 0.24)',

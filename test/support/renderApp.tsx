@@ -16,8 +16,8 @@ afterEach(() => {
   jest.useRealTimers();
 });
 
-/** Lets pending promises resolve and timers run for `durationMs`. */
-export async function advanceTimers(durationMs = 50) {
+/** Lets pending promises resolve and timers run; by default for longer than a double tap. */
+export async function advanceTimers(durationMs = 500) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 

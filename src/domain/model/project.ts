@@ -30,7 +30,7 @@ const stepSchema = z.object({
   unblockedAt: z.nullable(instantSchema),
   /** Always null on a delay step. */
   startedAt: z.nullable(instantSchema),
-  /** On a delay step, set only when it was ended early. */
+  /** On a delay step, set only when it was ended early or later work depends on its end. */
   finishedAt: z.nullable(instantSchema),
   /** Set by Reopen: when work resumed, and the hours spent before that. */
   resumption: z.nullable(z.object({ resumedAt: instantSchema, priorHours: hoursSchema })),

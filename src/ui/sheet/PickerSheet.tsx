@@ -4,9 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../Button';
 import { getRowPosition, RowGroup, RowGroupItem } from '../Card';
 import { ChoiceRow } from '../ChoiceRow';
-import { Text } from '../Text';
-import { TextField } from '../TextField';
-import { SPACE } from '../theme';
+import { NoMatches, SearchField } from '../SearchField';
 import { Sheet } from './Sheet';
 
 const MAX_UNSEARCHED_OPTION_COUNT = 8;
@@ -26,6 +24,8 @@ interface PickerSheetProps {
   selectedKeys: readonly string[];
   /** Stays open until Done, and `onSelect` toggles a key. Otherwise a choice closes the sheet. */
   allowsMultiple?: boolean;
+  /** A choice does not call `onClose`, because the owner moves on to another sheet. */
+  staysOpen?: boolean;
   onSelect: (key: string) => void;
   onClose: () => void;
 }
@@ -35,6 +35,7 @@ export function PickerSheet({
   options,
   selectedKeys,
   allowsMultiple,
+  staysOpen = allowsMultiple,
   onSelect,
   ...sheetProps
 }: PickerSheetProps) {
@@ -48,7 +49,7 @@ export function PickerSheet({
         role={allowsMultiple ? 'checkbox' : 'radio'}
         isChecked={selectedKeys.includes(key)}
         onPress={() => {
-          if (!allowsMultiple) sheetProps.onClose();
+          if (!staysOpen) sheetProps.onClose();
           onSelect(key);
         }}
       />
@@ -78,15 +79,7 @@ function SearchableOptions({ options, renderOption }: SearchableOptionsProps) {
   const matches = options.filter(({ title }) => title.toLowerCase().includes(searchText));
   return (
     <>
-      <TextField
-        label="Search"
-        isLabelHidden
-        placeholder="Search"
-        autoCorrect={false}
-        returnKeyType="search"
-        value={query}
-        onChangeText={setQuery}
-      />
+      <SearchField label="Search" query={query} onChange={setQuery} />
       <View style={styles.list}>
         <FlashList
           data={matches}
@@ -98,11 +91,7 @@ function SearchableOptions({ options, renderOption }: SearchableOptionsProps) {
               {renderOption(item)}
             </RowGroupItem>
           )}
-          ListEmptyComponent={
-            <Text color="textSecondary" isCentered style={styles.emptyMessage}>
-              Nothing matches “{query.trim()}”.
-            </Text>
-          }
+          ListEmptyComponent={<NoMatches query={query} />}
         />
       </View>
     </>
@@ -111,5 +100,4 @@ function SearchableOptions({ options, renderOption }: SearchableOptionsProps) {
 
 const styles = StyleSheet.create({
   list: { flex: 1 },
-  emptyMessage: { padding: SPACE.xl },
 });

@@ -1,24 +1,16 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { View } from 'react-native';
-import Animated, {
-  FadeIn,
-  FadeInDown,
-  ReduceMotion,
-  useReducedMotion,
-} from 'react-native-reanimated';
+import { FadeInView } from '../FadeInView';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
-import { createThemedStyles, MIN_TOUCH_SIZE, RADIUS, SHADOW, SPACE } from '../theme';
+import { createThemedStyles, DOUBLE_TAP_MS, MIN_TOUCH_SIZE, RADIUS, SHADOW, SPACE } from '../theme';
 import { Touchable } from '../Touchable';
 import { useAnnouncement } from '../useAnnouncement';
 import type { Toast } from './useToast';
 
 const SHORT_DURATION_MS = 4000;
 const LONG_DURATION_MS = 8000;
-
-const SLIDE_ANIMATION = FadeInDown.duration(200);
-const FADE_ANIMATION = FadeIn.duration(200).reduceMotion(ReduceMotion.Never);
 
 export function ToastView({
   toast,
@@ -28,9 +20,15 @@ export function ToastView({
   onDismiss: (toast: Toast) => void;
 }) {
   const styles = useStyles();
-  const isMotionReduced = useReducedMotion();
   const { message, tone, leading, action } = toast;
   useAnnouncement(message);
+
+  // The toast can appear under the finger, where the second tap of a double tap would press Undo.
+  const [acceptsTaps, setAcceptsTaps] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setAcceptsTaps(true), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, []);
 
   useEffect(() => {
     const durationMs =
@@ -44,38 +42,37 @@ export function ToastView({
   }, [toast, onDismiss]);
 
   return (
-    <Animated.View
-      entering={isMotionReduced ? FADE_ANIMATION : SLIDE_ANIMATION}
-      style={styles.toast}
-    >
-      {/* A toast can cover a row, so a tap on its text dismisses it. */}
-      <Touchable
-        accessibilityHint="Dismisses this message"
-        onPress={() => onDismiss(toast)}
-        style={styles.body}
-      >
-        {tone === 'error' ? <Icon glyph={CircleAlert} color="toastDanger" /> : leading}
-        <View role="status" style={styles.message}>
-          <Text variant="subhead" color="onToast">
-            {message}
-          </Text>
-        </View>
-      </Touchable>
-      {action && (
+    <FadeInView>
+      <View style={[styles.toast, { pointerEvents: acceptsTaps ? 'auto' : 'box-only' }]}>
+        {/* A toast can cover a row, so a tap on its text dismisses it. */}
         <Touchable
-          aria-label={action.label}
-          onPress={() => {
-            onDismiss(toast);
-            action.onPress();
-          }}
-          style={styles.action}
+          accessibilityHint="Dismisses this message"
+          onPress={() => onDismiss(toast)}
+          style={styles.body}
         >
-          <Text variant="subheadStrong" color="toastAccent">
-            {action.label}
-          </Text>
+          {tone === 'error' ? <Icon glyph={CircleAlert} color="toastDanger" /> : leading}
+          <View role="status" style={styles.message}>
+            <Text variant="subhead" color="onToast">
+              {message}
+            </Text>
+          </View>
         </Touchable>
-      )}
-    </Animated.View>
+        {action && (
+          <Touchable
+            aria-label={action.label}
+            onPress={() => {
+              onDismiss(toast);
+              action.onPress();
+            }}
+            style={styles.action}
+          >
+            <Text variant="subheadStrong" color="toastAccent">
+              {action.label}
+            </Text>
+          </Touchable>
+        )}
+      </View>
+    </FadeInView>
   );
 }
 

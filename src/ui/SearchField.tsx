@@ -1,0 +1,39 @@
+import { StyleSheet } from 'react-native';
+import { Text } from './Text';
+import { TextField } from './TextField';
+import { MIN_TOUCH_SIZE, SPACE } from './theme';
+
+interface SearchFieldProps {
+  label: string;
+  query: string;
+  onChange: (query: string) => void;
+}
+
+export function SearchField({ label, query, onChange }: SearchFieldProps) {
+  return (
+    <TextField
+      label={label}
+      isLabelHidden
+      placeholder={label}
+      autoCorrect={false}
+      clearButtonMode="while-editing"
+      returnKeyType="search"
+      value={query}
+      onChangeText={onChange}
+      style={styles.field}
+    />
+  );
+}
+
+export function NoMatches({ query }: { query: string }) {
+  return (
+    <Text color="textSecondary" isCentered style={styles.noMatches}>
+      Nothing matches “{query.trim()}”.
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { minHeight: MIN_TOUCH_SIZE, paddingVertical: SPACE.sm },
+  noMatches: { padding: SPACE.xl },
+});

@@ -3,6 +3,14 @@ import Svg, { Circle, Path } from 'react-native-svg';
 import type { StepStatus } from '../domain/schedule/types';
 import { useTheme, type Theme } from '../ui/theme';
 
+export const CHECK_PATH = {
+  d: 'M7.6 12.3l3 3 5.8-6.2',
+  fill: 'none',
+  strokeWidth: 2.2,
+  strokeLinecap: 'round',
+  strokeLinejoin: 'round',
+} as const;
+
 interface StatusProps {
   status: StepStatus;
   isLate?: boolean;
@@ -40,14 +48,7 @@ export function StatusShape({ status, isLate, colors }: StatusProps & Pick<Theme
       return (
         <>
           <Circle cx={12} cy={12} r={10} fill={colors.success} />
-          <Path
-            d="M7.6 12.3l3 3 5.8-6.2"
-            fill="none"
-            stroke={colors.surface}
-            strokeWidth={2.2}
-            strokeLinecap="round"
-            strokeLinejoin="round"
-          />
+          <Path {...CHECK_PATH} stroke={colors.surface} />
         </>
       );
   }

@@ -14,11 +14,11 @@ import { useToast, type Toast } from '../../ui/toast/useToast';
  * Returns `applyUpdate`, which gives the change that it made. It gives null when the project is
  * unchanged, and after showing a refusal as a toast.
  */
-export function useProjectUpdate(projectId: string) {
+export function useUpdateByProjectId() {
   const dispatch = useAppDispatch();
   const showToast = useToast();
   return useCallback(
-    (update: ProjectUpdater, event?: ProjectEvent): ProjectChange | null => {
+    (projectId: string, update: ProjectUpdater, event?: ProjectEvent): ProjectChange | null => {
       const result = dispatch(updateProject(projectId, update, event));
       if (!result.ok) {
         showToast({ message: result.error, tone: 'error' });
@@ -26,7 +26,16 @@ export function useProjectUpdate(projectId: string) {
       }
       return result.value.current === result.value.previous ? null : result.value;
     },
-    [dispatch, projectId, showToast],
+    [dispatch, showToast],
+  );
+}
+
+/** `useUpdateByProjectId` for a screen that shows one project. */
+export function useProjectUpdate(projectId: string) {
+  const applyUpdate = useUpdateByProjectId();
+  return useCallback(
+    (update: ProjectUpdater, event?: ProjectEvent) => applyUpdate(projectId, update, event),
+    [applyUpdate, projectId],
   );
 }
 

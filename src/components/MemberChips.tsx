@@ -1,0 +1,36 @@
+import type { Member } from '../domain/model/project';
+import { Chip, ChipScroller } from '../ui/Chip';
+import { MemberAvatar } from './MemberAvatar';
+
+interface MemberChipsProps {
+  members: readonly Member[];
+  selectedMember: Member | undefined;
+  /** The label of a first chip that selects no member. */
+  noneLabel?: string;
+  onSelect: (member: Member | undefined) => void;
+}
+
+export function MemberChips({ members, selectedMember, noneLabel, onSelect }: MemberChipsProps) {
+  return (
+    <ChipScroller>
+      {noneLabel && (
+        <Chip
+          role="radio"
+          label={noneLabel}
+          isSelected={!selectedMember}
+          onPress={() => onSelect(undefined)}
+        />
+      )}
+      {members.map((member) => (
+        <Chip
+          key={member.id}
+          role="radio"
+          label={member.name}
+          leading={<MemberAvatar member={member} size="small" />}
+          isSelected={member.id === selectedMember?.id}
+          onPress={() => onSelect(member)}
+        />
+      ))}
+    </ChipScroller>
+  );
+}

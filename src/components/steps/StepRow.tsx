@@ -1,0 +1,111 @@
+import Lightbulb from 'lucide-react-native/icons/lightbulb';
+import { StyleSheet, View } from 'react-native';
+import { describeLateness, describeTiming } from '../../domain/board/stepTiming';
+import { getAssigneeLabel } from '../../domain/format/stepLabels';
+import type { Project } from '../../domain/model/project';
+import type { ScheduledStep } from '../../domain/schedule/types';
+import type { Instant } from '../../domain/time';
+import { Button } from '../../ui/Button';
+import { Icon } from '../../ui/Icon';
+import { ProgressBar } from '../../ui/ProgressBar';
+import { Text } from '../../ui/Text';
+import { useTimeFormatter } from '../hooks/useTimeFormatter';
+import { StepAvatar } from '../MemberAvatar';
+import { DrawnCheck } from './DrawnCheck';
+import { StepRowFrame } from './StepRowFrame';
+import type { RunStepAction } from './useStepActions';
+
+interface StepRowProps {
+  project: Project;
+  entry: ScheduledStep;
+  now: Instant;
+  /** The start of the subtitle. Defaults to the assignee. */
+  context?: string;
+  /** A lesson from an earlier run. */
+  hint?: string;
+  isStartEmphasized?: boolean;
+  /** The step was finished a moment ago, and its row is about to leave the section. */
+  isLeaving?: boolean;
+  onAction: RunStepAction;
+}
+
+/** A step with its Start or Finish button. */
+export function StepRow(props: StepRowProps) {
+  const { project, entry, now, context, hint, isLeaving } = props;
+  const { step, status, isLate, spentHours } = entry;
+  const formatter = useTimeFormatter();
+  const lateness = describeLateness(entry, now);
+  const hasProgressBar = status === 'in_progress' || isLeaving;
+
+  return (
+    <StepRowFrame
+      projectId={project.id}
+      stepId={step.id}
+      title={step.title}
+      titleColor={status === 'done' ? 'textSecondary' : 'text'}
+      leading={<StepAvatar project={project} step={step} />}
+      subtitle={
+        <>
+          {context ?? getAssigneeLabel(project, step)} · {describeTiming(entry, now, formatter)}
+          {lateness && ' · '}
+          {lateness && (
+            <Text variant="subheadStrong" color="danger">
+              {lateness}
+            </Text>
+          )}
+        </>
+      }
+      action={renderAction(props)}
+      detail={
+        hasProgressBar ? (
+          <ProgressBar
+            fraction={isLeaving ? 1 : spentHours / step.estHours}
+            color={isLeaving ? 'success' : isLate ? 'danger' : 'accent'}
+          />
+        ) : (
+          hint && <PastRunHint text={hint} />
+        )
+      }
+    />
+  );
+}
+
+function renderAction({
+  project,
+  entry: { step, status },
+  isStartEmphasized,
+  isLeaving,
+  onAction,
+}: StepRowProps) {
+  if (isLeaving) return <DrawnCheck size={36} />;
+  if (project.isArchived || (status !== 'ready' && status !== 'in_progress')) return null;
+
+  const isReady = status === 'ready';
+  const label = isReady ? 'Start' : step.kind === 'delay' ? 'End' : 'Finish';
+  const isEmphasized = isReady ? isStartEmphasized : step.kind === 'work';
+  return (
+    <Button
+      size="small"
+      variant={isEmphasized ? 'primary' : 'secondary'}
+      label={label}
+      accessibilityLabel={`${label} ${step.title}`}
+      onPress={() => onAction(isReady ? 'start' : 'finish', project.id, step.id)}
+    />
+  );
+}
+
+function PastRunHint({ text }: { text: string }) {
+  return (
+    <View style={styles.hint}>
+      <Icon glyph={Lightbulb} color="accent" size={16} />
+      <Text variant="caption" color="textSecondary" numberOfLines={3} style={styles.hintText}>
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  hint: { flexDirection: 'row', gap: 6 },
+  hintText: { flex: 1 },
+});

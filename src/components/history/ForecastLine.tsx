@@ -43,7 +43,6 @@ function AvailableForecastLine({ project }: { project: Project }) {
   return (
     <>
       <Touchable
-        aria-label={dueText ? `${intervalText}, ${dueText}` : intervalText}
         accessibilityHint="Explains the forecast"
         onPress={() => setIsSheetOpen(true)}
         style={styles.target}

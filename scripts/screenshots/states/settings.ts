@@ -1,0 +1,27 @@
+import type { ScreenState } from '../screenState';
+
+function createSettingsState(name: string, scenario: string, heading: string): ScreenState {
+  return {
+    name: `settings-${name}`,
+    scenario,
+    taps: ['Settings'],
+    prepare: ({ page }) =>
+      page.getByRole('heading', { name: heading }).evaluate((element) => element.scrollIntoView()),
+  };
+}
+
+export const STATES: ScreenState[] = [
+  createSettingsState('first-use', 'empty', 'Notifications'),
+  createSettingsState('permissions-refused', 'permissions-refused', 'Notifications'),
+  createSettingsState('privacy', 'empty', 'What leaves this phone'),
+  {
+    name: 'settings-notifications-allowed',
+    scenario: 'empty',
+    taps: ['Settings', 'Allow notifications', 'Comments'],
+  },
+  {
+    name: 'notification-banner',
+    scenario: 'typical',
+    taps: ['Episode 14', 'Finish Record voice-over', 'Finish Rough cut'],
+  },
+];

@@ -86,6 +86,8 @@ export function createReconciler(
     isPassQueued = false;
 
     const isPermitted = await resolvePermission(batch);
+    if (isPermitted) await displayEventNotifications(batch);
+
     if (batch.isFullRefresh) await refreshAllTriggers();
     batch.projectIds.forEach(refreshProjectTriggers);
 
@@ -98,7 +100,6 @@ export function createReconciler(
       // iOS ties a trigger to the local time of day, and Android drops alarms on a force stop.
       shouldRearm: batch.isFullRefresh,
     });
-    if (isPermitted) await displayEventNotifications(batch);
   }
 
   /** Resolves once every change reported so far has reached the device. */

@@ -1,18 +1,12 @@
-import { configureStore } from '@reduxjs/toolkit';
-import { createFakeClock } from '../../dev/fakes/createFakeClock';
-import { createFakeNotificationCenter } from '../../dev/fakes/createFakeNotificationCenter';
-import { createFakePermissions } from '../../dev/fakes/createFakePermissions';
+import { createFakeServices } from '../../dev/fakes/createFakeServices';
+import { seedStorage } from '../../dev/scenarios/seedStorage';
 import { createSuccess } from '../../src/domain/result';
 import { finishStep, startStep } from '../../src/domain/steps/transitions';
 import { clockTicked } from '../../src/store/clockSlice';
-import {
-  createNotificationMiddleware,
-  reconcileNotifications,
-} from '../../src/store/notifications/notificationMiddleware';
-import { projectsLoaded } from '../../src/store/projectsSlice';
+import { createStore } from '../../src/store/createStore';
+import { reconcileNotifications } from '../../src/store/notifications/notificationMiddleware';
 import { updateProject } from '../../src/store/projectThunks';
-import { rootReducer } from '../../src/store/rootReducer';
-import { buildContext, buildMember, buildProject, buildSteps, MONDAY_0900 } from './builders';
+import { buildMember, buildProject, buildSteps, MONDAY_0900 } from './builders';
 
 const MEMBERS = [buildMember({ name: 'Jun' }), buildMember({ name: 'Mina' })];
 
@@ -25,21 +19,14 @@ export function buildRelay(fields = {}) {
   return buildProject({ members: MEMBERS, steps, ...fields });
 }
 
-/** A store with the notification middleware, at Monday 09:00. Each action awaits reconciliation. */
+/** The app's store, launched at Monday 09:00. Each action awaits reconciliation. */
 export async function createNotificationHarness(projects, permissionStatus = 'granted') {
-  const clock = createFakeClock(MONDAY_0900);
-  const permissions = createFakePermissions({ notifications: permissionStatus });
-  const notifications = createFakeNotificationCenter(clock, permissions);
-  const services = { clock, permissions, notifications, createId: buildContext().createId };
-  const store = configureStore({
-    reducer: rootReducer,
-    middleware: (getDefaultMiddleware) =>
-      getDefaultMiddleware({
-        thunk: { extraArgument: services },
-        immutableCheck: false,
-        serializableCheck: false,
-      }).concat(createNotificationMiddleware(services)),
-  });
+  const services = createFakeServices({ now: MONDAY_0900 });
+  const { clock, permissions, notifications } = services;
+  permissions.setStatus('notifications', permissionStatus);
+  seedStorage(services.storage, { projects });
+  const store = createStore(services);
+  await store.dispatch(reconcileNotifications());
 
   async function dispatch(action) {
     const result = store.dispatch(action);
@@ -51,9 +38,6 @@ export async function createNotificationHarness(projects, permissionStatus = 'gr
     const update = (project, context) => transition(project, stepId, context);
     return dispatch(updateProject('project', update, { type, stepId }));
   }
-
-  store.dispatch(clockTicked(MONDAY_0900));
-  await dispatch(projectsLoaded(projects));
 
   return {
     ...services,

@@ -17,6 +17,14 @@ interface PermissionRowProps {
   title: string;
 }
 
+// Android's camera app records the sound, and Android 10 and later save photos without asking.
+const ANDROID_ROWS: PermissionRowProps[] = [{ name: 'camera', glyph: Camera, title: 'Camera' }];
+const IOS_ROWS: PermissionRowProps[] = [
+  ...ANDROID_ROWS,
+  { name: 'microphone', glyph: Mic, title: 'Microphone' },
+  { name: 'photoLibrary', glyph: Images, title: 'Save to Photos' },
+];
+
 function PermissionRow({ name, glyph, title }: PermissionRowProps) {
   const { status, changePermission } = usePermission(name);
   return (
@@ -31,19 +39,16 @@ function PermissionRow({ name, glyph, title }: PermissionRowProps) {
 }
 
 export function PermissionsSection() {
-  // On Android, the system's camera app records the sound.
-  const usesMicrophone = Platform.OS !== 'android';
+  const rows = Platform.OS === 'android' ? ANDROID_ROWS : IOS_ROWS;
   return (
     <>
       <SectionHeader title="Permissions" />
       <RowGroup>
-        <PermissionRow name="camera" glyph={Camera} title="Camera" />
-        {usesMicrophone && <PermissionRow name="microphone" glyph={Mic} title="Microphone" />}
-        <PermissionRow name="photoLibrary" glyph={Images} title="Save to Photos" />
+        {rows.map((row) => (
+          <PermissionRow key={row.name} {...row} />
+        ))}
       </RowGroup>
-      <SectionFooter>
-        Used only to capture files and to save an image of a map. Everything else works without them.
-      </SectionFooter>
+      <SectionFooter>Planning and hand-offs work with every permission off.</SectionFooter>
     </>
   );
 }

@@ -1,6 +1,6 @@
+import type { Day } from 'date-fns';
 import { addDays } from 'date-fns/addDays';
 import { nextDay } from 'date-fns/nextDay';
-import type { Day } from 'date-fns';
 import { formatDuration } from '../format/quantities';
 import type { PastStepStatistics } from '../history/pastRuns';
 import type { Project } from '../model/project';

@@ -2,7 +2,6 @@ import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { useProjectUpdate, useUndoToast } from '../../components/hooks/useProjectUpdate';
-import { AssigneePickerSheet } from '../../components/members/AssigneePickerSheet';
 import { MemberNameSheet } from '../../components/members/MemberNameSheet';
 import { formatCount, formatNameList } from '../../domain/format/quantities';
 import {
@@ -16,6 +15,7 @@ import type { Member, Project } from '../../domain/model/project';
 import { useAppDispatch } from '../../store/hooks';
 import { updateProject, type ProjectUpdater } from '../../store/projectThunks';
 import { ActionSheet, type SheetAction } from '../../ui/sheet/ActionSheet';
+import { ReassignSheet } from './ReassignSheet';
 
 export interface MemberSheetState {
   type: 'menu' | 'rename' | 'reassign' | 'reassignAndDelete';
@@ -112,20 +112,20 @@ export function MemberSheets({ project, member, type, onChange }: MemberSheetsPr
       );
     case 'reassign':
       return (
-        <AssigneePickerSheet
+        <ReassignSheet
           title="Reassign open steps"
           message={`Choose who takes over ${formatNameList(openTitles)}.`}
-          members={otherMembers}
+          candidates={otherMembers}
           onSelect={reassignSteps}
           onClose={closeSheet}
         />
       );
     case 'reassignAndDelete':
       return (
-        <AssigneePickerSheet
+        <ReassignSheet
           title="Reassign open steps first"
           message={`${member.name} still has ${formatNameList(openTitles)}. Choose who takes over, and ${member.name} will then be deleted.`}
-          members={otherMembers}
+          candidates={otherMembers}
           onSelect={reassignStepsAndDelete}
           onClose={closeSheet}
         />

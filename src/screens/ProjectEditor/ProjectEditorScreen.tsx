@@ -10,7 +10,7 @@ export function ProjectEditorScreen({ route }: ScreenProps<'ProjectEditor'>) {
   const storedProject = useAppSelector((state) =>
     projectId === undefined ? undefined : selectProject(state, projectId),
   );
-  // The form stays on screen while a delete removes the files, and during the exit transition.
+  // The form stays on screen while a delete removes the project's files.
   const [openedProject] = useState(storedProject);
   const project = storedProject ?? openedProject;
   return project ? <EditProjectForm key={project.id} project={project} /> : <NewProjectForm />;

@@ -19,10 +19,8 @@ interface SourceFieldProps {
 /** Chooses the earlier project that a new one copies. Hidden when there is none. */
 export function SourceField({ source, onChange }: SourceFieldProps) {
   const projects = useAppSelector(selectProjects);
-  // Saving the first project must not insert this row during the exit transition.
-  const [hasEarlierProjects] = useState(projects.length > 0);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  if (!hasEarlierProjects) return null;
+  if (projects.length === 0) return null;
 
   const hint =
     source &&

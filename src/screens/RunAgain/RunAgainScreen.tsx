@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { FormScreen, FormSection } from '../../components/form/FormScreen';
 import { useForm } from '../../components/form/useForm';
 import { usePastRuns } from '../../components/history/usePastRuns';
@@ -36,8 +36,6 @@ export const RunAgainScreen = withProject<ScreenProps<'RunAgain'>>(function RunA
   const now = useNow();
   const form = useForm(() => getRunFormValues(source, getProjectNames(), now), validateRunForm);
   const { values, errors, updateValues } = form;
-  // Archiving the source must not remove this row during the exit transition.
-  const [canArchiveSource] = useState(!source.isArchived);
 
   const pastRuns = usePastRuns(source.processId);
   const usualHoursByStepId = useMemo(
@@ -101,7 +99,7 @@ export const RunAgainScreen = withProject<ScreenProps<'RunAgain'>>(function RunA
           onChange={(adoptsUsualDurations) => updateValues({ adoptsUsualDurations })}
         />
       )}
-      {canArchiveSource && (
+      {!source.isArchived && (
         <RowGroup>
           <SwitchRow
             title={`Archive ${source.name}`}

@@ -1,7 +1,6 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { useState } from 'react';
 import { MemberAvatar } from '../../components/MemberAvatar';
-import { AssigneePickerSheet } from '../../components/members/AssigneePickerSheet';
+import { MemberChooser } from '../../components/MemberChooser';
 import { useAddMember } from '../../components/members/useAddMember';
 import { findMember } from '../../domain/model/lookups';
 import type { Member, Project } from '../../domain/model/project';
@@ -10,6 +9,7 @@ import { Field } from '../../ui/Field';
 
 /** A larger team is searched in a picker instead. */
 const MAX_MEMBER_CHIP_COUNT = 7;
+const UNASSIGNED_LABEL = 'Unassigned';
 
 interface AssigneeFieldProps {
   project: Project;
@@ -17,38 +17,32 @@ interface AssigneeFieldProps {
   onChange: (assigneeId: string | null) => void;
 }
 
-function getChipContent(member: Member | undefined) {
-  return {
-    label: member?.name ?? 'Unassigned',
-    leading: <MemberAvatar member={member} size="small" />,
-  };
-}
-
 export function AssigneeField({ project, assigneeId, onChange }: AssigneeFieldProps) {
   const { members } = project;
   const assignee = findMember(project, assigneeId);
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const { openAddMemberSheet, addMemberSheet } = useAddMember(project, ({ id }) => onChange(id));
+  const selectMember = (member: Member | undefined) => onChange(member?.id ?? null);
+  const { openAddMemberSheet, addMemberSheet } = useAddMember(project, selectMember);
 
   return (
     <Field label="Assignee">
       <ChipGroup>
         {members.length > MAX_MEMBER_CHIP_COUNT ? (
-          <Chip
-            {...getChipContent(assignee)}
-            isSelected
-            hasMenu
-            accessibilityHint="Choose the assignee"
-            onPress={() => setIsPickerOpen(true)}
+          <MemberChooser
+            title="Assignee"
+            noneLabel={UNASSIGNED_LABEL}
+            members={members}
+            selectedMember={assignee}
+            onSelect={selectMember}
           />
         ) : (
           [...members, undefined].map((member) => (
             <Chip
               key={member?.id ?? ''}
-              {...getChipContent(member)}
               role="radio"
+              label={member?.name ?? UNASSIGNED_LABEL}
+              leading={<MemberAvatar member={member} size="small" />}
               isSelected={member === assignee}
-              onPress={() => onChange(member?.id ?? null)}
+              onPress={() => selectMember(member)}
             />
           ))
         )}
@@ -59,15 +53,6 @@ export function AssigneeField({ project, assigneeId, onChange }: AssigneeFieldPr
         />
       </ChipGroup>
       {addMemberSheet}
-      {isPickerOpen && (
-        <AssigneePickerSheet
-          title="Assignee"
-          members={members}
-          selectedId={assigneeId}
-          onSelect={onChange}
-          onClose={() => setIsPickerOpen(false)}
-        />
-      )}
     </Field>
   );
 }

@@ -2,7 +2,6 @@ import Trash from 'lucide-react-native/icons/trash';
 import { FormScreen } from '../../components/form/FormScreen';
 import { useProjectUpdate, useUndoToast } from '../../components/hooks/useProjectUpdate';
 import { useAppNavigation } from '../../components/navigation/routes';
-import { findStep } from '../../domain/model/lookups';
 import type { Project, Step } from '../../domain/model/project';
 import { deleteStep, updateStep } from '../../domain/steps/stepEdits';
 import { Button } from '../../ui/Button';
@@ -46,8 +45,6 @@ export function EditStepForm({ project, step }: { project: Project; step: Step }
         label="Delete step"
         variant="plainDestructive"
         icon={Trash}
-        // A second tap during the exit transition would replace the Undo toast with an error.
-        isDisabled={!findStep(project, step.id)}
         onPress={deleteEditedStep}
       />
     </FormScreen>

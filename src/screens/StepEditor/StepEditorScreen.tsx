@@ -1,5 +1,4 @@
 import ListX from 'lucide-react-native/icons/list-x';
-import { useState } from 'react';
 import type { ScreenProps } from '../../components/navigation/routes';
 import { withProject } from '../../components/navigation/withProject';
 import { MAX_STEP_COUNT } from '../../domain/limits';
@@ -17,8 +16,6 @@ export const StepEditorScreen = withProject<ScreenProps<'StepEditor'>>(function 
   navigation,
 }) {
   const { stepId } = route.params;
-  // The form stays on screen during the exit transition after a delete, or after the last allowed add.
-  const [openedProject] = useState(project);
 
   function renderRefusal(title: string, message?: string) {
     return (
@@ -29,14 +26,14 @@ export const StepEditorScreen = withProject<ScreenProps<'StepEditor'>>(function 
   }
 
   if (stepId === undefined) {
-    if (openedProject.steps.length < MAX_STEP_COUNT) return <NewStepForm project={project} />;
+    if (project.steps.length < MAX_STEP_COUNT) return <NewStepForm project={project} />;
     return renderRefusal(
       'This map is full',
       `A project can have up to ${MAX_STEP_COUNT} steps. Delete a step, or continue in a new project.`,
     );
   }
 
-  const step = findStep(project, stepId) ?? findStep(openedProject, stepId);
+  const step = findStep(project, stepId);
   return (
     <>
       <Header title="Edit step" />

@@ -5,6 +5,14 @@ import { getJanuaryTime, MONDAY_0900 } from '../../../test/support/builders';
 import { DeviceDateTimeInput } from './DeviceDateTimeInput';
 
 jest.mock('react-native-localize', () => ({ uses24HourClock: () => true }));
+// The library looks up its Android dialog modules at import; its Jest helper replaces their use.
+jest.mock('react-native/Libraries/TurboModule/TurboModuleRegistry', () => {
+  const registry = jest.requireActual('react-native/Libraries/TurboModule/TurboModuleRegistry');
+  return {
+    ...registry,
+    getEnforcing: (name) => (name.endsWith('Picker') ? {} : registry.getEnforcing(name)),
+  };
+});
 
 async function pickInstant(mode, timestamp) {
   const onChange = jest.fn();

@@ -30,7 +30,7 @@ function listFacts(providerId: AiProviderId) {
     {
       icon: Send,
       title: 'Sent with each message',
-      text: `Up to ${MAX_HISTORY_TURN_COUNT} recent messages, and the title, assignee, estimate, type, status and order of the project’s steps.`,
+      text: `Up to ${MAX_HISTORY_TURN_COUNT} recent messages, and each step’s title, assignee’s name, estimate, type, status and links.`,
     },
     {
       icon: Lock,

@@ -1,7 +1,6 @@
 import KeyRound from 'lucide-react-native/icons/key-round';
 import { useHasApiKey } from '../../components/ai/useHasApiKey';
 import { withProject, type ProjectScreenProps } from '../../components/navigation/withProject';
-import { PROVIDER_PROFILES } from '../../domain/ai/providerProfiles';
 import { useAppSelector } from '../../store/hooks';
 import { selectSettings } from '../../store/selectors';
 import { Button } from '../../ui/Button';
@@ -21,7 +20,8 @@ function AiChat({ project, navigation }: ProjectScreenProps<'AiChat'>) {
   const { aiProviderId, aiProviders } = useAppSelector(selectSettings);
   const hasApiKey = useHasApiKey(aiProviderId);
   const composer = useChatComposer(project.id);
-  useDiscardGuard(composer.text.trim() !== '');
+  const messageText = composer.text.trim();
+  useDiscardGuard(messageText !== '');
 
   function openSettings() {
     composer.dismissError();
@@ -29,22 +29,6 @@ function AiChat({ project, navigation }: ProjectScreenProps<'AiChat'>) {
   }
 
   const isThreadEmpty = project.chatMessages.length === 0 && !composer.isSending;
-
-  if (hasApiKey === undefined) return null;
-
-  if (!hasApiKey && isThreadEmpty) {
-    const { gemini, claude } = PROVIDER_PROFILES;
-    return (
-      <Screen isScrollable footer={<Button label="Open Settings" onPress={openSettings} />}>
-        <EmptyState
-          icon={KeyRound}
-          title={MISSING_KEY_TITLE}
-          message={`With your own ${gemini.name} or ${claude.name} key, you can describe the work and get a draft of the map. Everything else works without one.`}
-        />
-      </Screen>
-    );
-  }
-
   const footer = hasApiKey ? (
     <ChatFooter
       composer={composer}
@@ -60,20 +44,36 @@ function AiChat({ project, navigation }: ProjectScreenProps<'AiChat'>) {
     />
   );
 
+  if (hasApiKey === undefined) return null;
   return (
-    <Screen footer={footer}>
+    <>
       <ChatMenu project={project} isSending={composer.isSending} onOpenSettings={openSettings} />
-      {isThreadEmpty ? (
-        <ExamplePrompts
-          lastStepTitle={project.steps.at(-1)?.title}
-          onChoose={composer.text === '' ? composer.setText : undefined}
-        />
+      {isThreadEmpty && !hasApiKey ? (
+        <MissingKeyScreen onOpenSettings={openSettings} />
       ) : (
-        <ChatThread
-          project={project}
-          pendingText={composer.isSending ? composer.text.trim() : null}
-        />
+        <Screen footer={footer}>
+          {isThreadEmpty ? (
+            <ExamplePrompts
+              lastStepTitle={project.steps.at(-1)?.title}
+              onChoose={messageText === '' ? composer.setText : undefined}
+            />
+          ) : (
+            <ChatThread project={project} pendingText={composer.isSending ? messageText : null} />
+          )}
+        </Screen>
       )}
+    </>
+  );
+}
+
+function MissingKeyScreen({ onOpenSettings }: { onOpenSettings: () => void }) {
+  return (
+    <Screen isScrollable footer={<Button label="Open Settings" onPress={onOpenSettings} />}>
+      <EmptyState
+        icon={KeyRound}
+        title={MISSING_KEY_TITLE}
+        message="With your own Gemini or Claude key, you can describe the work and get a draft of the map. Everything else works without one."
+      />
     </Screen>
   );
 }

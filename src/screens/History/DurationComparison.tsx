@@ -22,7 +22,12 @@ export function DurationComparison({
 }: DurationComparisonProps) {
   const styles = useStyles();
   const { colors } = useTheme();
-  const color = actualHours > estHours ? 'danger' : 'success';
+  const isLate = actualHours > estHours;
+  const color = isLate ? 'danger' : 'success';
+  // An overrun of seconds would otherwise read as a red "0m".
+  const differenceHours = isLate
+    ? Math.max(actualHours - estHours, 1 / 60)
+    : actualHours - estHours;
   const scaleHours = Math.max(estHours / ESTIMATE_FRACTION, actualHours);
   const getOffset = (hours: number) => `${(100 * hours) / scaleHours}%` as const;
 
@@ -33,7 +38,7 @@ export function DurationComparison({
           {title}
         </Text>
         <Text variant="subheadStrong" color={color} isTabular>
-          {formatDurationDifference(actualHours - estHours)}
+          {formatDurationDifference(differenceHours)}
         </Text>
       </View>
       {captions.map((caption, index) => (

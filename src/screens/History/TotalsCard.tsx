@@ -11,22 +11,30 @@ import { FigureCard } from './FigureCard';
 /** From here on, minutes would only crowd the card. */
 const MIN_ROUNDED_HOURS = 100;
 
+function roundTotal(hours: number): number {
+  return Math.abs(hours) >= MIN_ROUNDED_HOURS ? Math.round(hours) : hours;
+}
+
+/** "36725h" becomes "36,725h". */
+function groupDigits(text: string): string {
+  return text.replace(/\d{4,}/g, (digits) => Number(digits).toLocaleString('en-US'));
+}
+
 export function TotalsCard({ totals }: { totals: HistoryTotals }) {
-  const isRounded = Math.min(totals.estHours, totals.actualHours) >= MIN_ROUNDED_HOURS;
-  const estHours = isRounded ? Math.round(totals.estHours) : totals.estHours;
-  const actualHours = isRounded ? Math.round(totals.actualHours) : totals.actualHours;
+  const estHours = roundTotal(totals.estHours);
+  const actualHours = roundTotal(totals.actualHours);
+  const difference = formatDurationDifference(roundTotal(actualHours - estHours));
+  const counts = `${formatCount(totals.recordCount, 'finished step')}, ${totals.lateCount || 'none'} late`;
   return (
     <View>
       <FigureCard
         figures={[
-          { label: 'Planned', value: formatDuration(estHours) },
-          { label: 'Actual', value: formatDuration(actualHours) },
-          { label: 'Difference', value: formatDurationDifference(actualHours - estHours) },
+          { label: 'Planned', value: groupDigits(formatDuration(estHours)) },
+          { label: 'Actual', value: groupDigits(formatDuration(actualHours)) },
+          { label: 'Difference', value: groupDigits(difference) },
         ]}
       />
-      <SectionFooter>
-        {formatCount(totals.recordCount, 'finished step')}, {totals.lateCount || 'none'} late
-      </SectionFooter>
+      <SectionFooter>{groupDigits(counts)}</SectionFooter>
     </View>
   );
 }

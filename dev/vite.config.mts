@@ -1,35 +1,9 @@
-import { transformAsync } from '@babel/core';
-import { defineConfig, type Plugin } from 'vite';
+import { defineConfig } from 'vite';
+import { createWorkletsPlugin } from './workletsPlugin.mts';
 
 // The rendering libraries ship their own `.web` files. The app has none.
 const EXTENSIONS = ['.web.tsx', '.web.ts', '.web.js', '.mjs', '.tsx', '.ts', '.js', '.json'];
 const MODULE_TYPES = { '.js': 'jsx' } as const;
-
-/** Applies the Babel plugin that Metro applies to every module that may hold a worklet. */
-function createWorkletsPlugin(): Plugin {
-  return {
-    name: 'worklets',
-    enforce: 'pre',
-    transform: {
-      filter: {
-        id: { include: /\.[jt]sx?$/, exclude: /node_modules\/\.vite\// },
-        code: /react-native-(reanimated|worklets|gesture-handler)|['"]worklet['"]/,
-      },
-      async handler(code, filename) {
-        const result = await transformAsync(code, {
-          filename,
-          configFile: false,
-          sourceMaps: true,
-          parserOpts: {
-            plugins: filename.endsWith('.ts') ? ['typescript'] : ['typescript', 'jsx'],
-          },
-          plugins: [['react-native-worklets/plugin', { omitNativeOnlyData: true }]],
-        });
-        return { code: result?.code ?? code, map: result?.map };
-      },
-    },
-  };
-}
 
 export default defineConfig(({ mode }) => ({
   root: import.meta.dirname,
@@ -47,8 +21,10 @@ export default defineConfig(({ mode }) => ({
     },
   },
   build: {
-    outDir: '../dist/preview',
+    outDir: `../dist/preview-${mode}`,
     emptyOutDir: true,
+    minify: mode === 'production',
+    reportCompressedSize: false,
     rolldownOptions: { moduleTypes: MODULE_TYPES },
   },
 }));

@@ -75,8 +75,8 @@ async function captureScreenshots() {
   mkdirSync(directory, { recursive: true });
   const states = (await loadStates()).filter(({ name }) => new RegExp(values.only).test(name));
 
-  const browser = await launchChromium();
   const preview = await startPreview('development');
+  const browser = await launchChromium();
   try {
     for (const state of states) {
       for (const variantName of values.variant) {

@@ -1,10 +1,9 @@
-import { execFileSync, spawn } from 'node:child_process';
+import { execFileSync, spawn, type SpawnOptions } from 'node:child_process';
 import { once } from 'node:events';
 import { createServer, type AddressInfo } from 'node:net';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 const VITE_COMMAND = 'node_modules/vite/bin/vite.js';
-const CONFIG_ARGUMENTS = ['--config', 'dev/vite.config.mts', '--logLevel', 'error'];
 
 async function findFreePort(): Promise<number> {
   const server = createServer().listen(0, '127.0.0.1');
@@ -14,36 +13,43 @@ async function findFreePort(): Promise<number> {
   return port;
 }
 
-/** Serves the preview on a free port: as `npm run dev` does, or from a production build. */
-export async function startPreview(mode: 'development' | 'production') {
+/**
+ * Serves the preview on a free port. `dev-server` is what `npm run dev` starts; the other two serve
+ * a build, which loads much faster, with or without React's warnings.
+ */
+export async function startPreview(kind: 'dev-server' | 'development' | 'production') {
+  const mode = kind === 'production' ? 'production' : 'development';
+  const commonArguments = [
+    '--config',
+    'dev/vite.config.mts',
+    '--logLevel',
+    'error',
+    '--mode',
+    mode,
+  ];
   // Jest sets NODE_ENV to "test", which Vite would hand to React.
-  const options = {
+  const options: SpawnOptions = {
     env: { ...process.env, NODE_ENV: mode },
-    stdio: ['ignore', 'ignore', 'inherit'] satisfies ('ignore' | 'inherit')[],
+    stdio: ['ignore', 'ignore', 'inherit'],
   };
-  if (mode === 'production')
-    execFileSync(process.execPath, [VITE_COMMAND, 'build', ...CONFIG_ARGUMENTS], options);
+  if (kind !== 'dev-server')
+    execFileSync(process.execPath, [VITE_COMMAND, 'build', ...commonArguments], options);
 
   const port = await findFreePort();
-  const command = mode === 'production' ? 'preview' : 'dev';
+  const command = kind === 'dev-server' ? 'dev' : 'preview';
+  const addressArguments = ['--host', '127.0.0.1', '--port', `${port}`, '--strictPort'];
   const server = spawn(
     process.execPath,
-    [
-      VITE_COMMAND,
-      command,
-      ...CONFIG_ARGUMENTS,
-      '--host',
-      '127.0.0.1',
-      '--port',
-      `${port}`,
-      '--strictPort',
-    ],
+    [VITE_COMMAND, command, ...commonArguments, ...addressArguments],
     options,
   );
+  const stop = () => void server.kill();
+  process.once('exit', stop);
+
   const url = `http://127.0.0.1:${port}/`;
   while (!(await fetch(url).catch(() => null))) {
     if (server.exitCode !== null) throw new Error(`Vite exited with code ${server.exitCode}.`);
     await sleep(100);
   }
-  return { url, stop: () => void server.kill() };
+  return { url, stop };
 }

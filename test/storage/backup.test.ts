@@ -90,6 +90,17 @@ test('a backup that cannot fit says how much space to free', async () => {
   expect(result.error).toMatch(/Free up 200 MB/);
 });
 
+test('an archive that was written incompletely is not shared', async () => {
+  const { services, store } = await setUpApp([KITCHEN]);
+  const { zipFiles } = services.archiver;
+  services.archiver.zipFiles = (paths, ...rest) => zipFiles(paths.slice(0, 1), ...rest);
+
+  const result = await store.dispatch(backUpProjects(ignoreProgress));
+
+  expect(result.error).toMatch(/Couldn’t prepare the file/);
+  expect(services.sharing.sharedFiles).toEqual([]);
+});
+
 test('an export holds only its project', async () => {
   const { services, store } = await setUpApp([KITCHEN, GARDEN]);
 

@@ -11,7 +11,7 @@ import { findSpaceError } from './freeSpace';
 import { parseManifest, type Manifest } from './manifest';
 import { describeMissingFile, describeOversizedPart, REFUSALS } from './refusals';
 
-/** The manifest is parsed in memory. 500 projects of 30 steps take about 12 MB. */
+/** The manifest is parsed in memory. 500 projects of 30 steps take about 10 MB. */
 const MAX_MANIFEST_BYTES = 100_000_000;
 
 /** A validated backup whose attachments are still in the archive. */

@@ -68,4 +68,10 @@ export async function writeArchive(
   ];
   await archiver.zipFiles(paths, archivePath, onProgress);
   await fileSystem.removePath(textDirectory);
+
+  // Otherwise an incomplete archive would first be noticed when it is the only copy left.
+  const entryCount = (await archiver.listEntries(archivePath)).length;
+  if (entryCount !== paths.length) {
+    throw new Error(`Expected ${paths.length} entries in ${archivePath}, found ${entryCount}`);
+  }
 }

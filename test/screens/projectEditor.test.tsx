@@ -30,7 +30,7 @@ function readProject(services, name) {
 
 async function openNewProject(projects = []) {
   const app = await renderApp({ projects });
-  await tapControl(projects.length === 0 ? 'Create' : 'New project');
+  await tapControl('Create');
   return app;
 }
 

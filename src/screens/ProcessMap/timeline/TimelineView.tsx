@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useSchedule } from '../../../components/hooks/useSchedule';
 import { useTimeFormatter } from '../../../components/hooks/useTimeFormatter';
 import type { Project } from '../../../domain/model/project';
+import type { Schedule } from '../../../domain/schedule/types';
 import { Separator } from '../../../ui/Card';
 import { createThemedStyles, RADIUS, SPACE } from '../../../ui/theme';
 import { createTicks } from './ticks';
@@ -15,11 +16,18 @@ import { TimelineRow } from './TimelineRow';
 
 const TITLE_COLUMN_SHARE = 0.38;
 const MAX_TITLE_COLUMN_WIDTH = 220;
+const MAX_LEADING_DONE_COUNT = 5;
 
 interface TimelineViewProps {
   /** Must have at least one step. */
   project: Project;
   onOpenStep: (stepId: string) => void;
+}
+
+/** A long run of done steps is scrolled past, except for its last row. */
+function getInitialRowIndex({ steps }: Schedule): number | undefined {
+  const firstOpenIndex = steps.findIndex(({ status }) => status !== 'done');
+  return firstOpenIndex > MAX_LEADING_DONE_COUNT ? firstOpenIndex - 1 : undefined;
 }
 
 function TimelineChart({ project, width, onOpenStep }: TimelineViewProps & { width: number }) {
@@ -45,6 +53,7 @@ function TimelineChart({ project, width, onOpenStep }: TimelineViewProps & { wid
         <TimelineGrid {...marks} />
         <FlashList
           data={schedule.steps}
+          initialScrollIndex={getInitialRowIndex(schedule)}
           keyExtractor={({ step }) => step.id}
           ItemSeparatorComponent={Separator}
           renderItem={({ item }) => (

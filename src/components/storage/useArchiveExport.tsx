@@ -55,7 +55,7 @@ export function useArchiveExport(title: string) {
   const progressSheet = isSheetOpen && fraction < 1 && (
     <Sheet
       title={title}
-      message="Keep the app open. You’ll choose where to send it next."
+      message="Keep the app open until the file is ready to send."
       onClose={() => setIsSheetOpen(false)}
     >
       <TaskProgress label="Packing files" fraction={fraction} />

@@ -13,7 +13,7 @@ import { Screen, SCREEN_STYLES } from '../../ui/Screen';
 import { SectionFooter, SectionHeader } from '../../ui/SectionHeader';
 import { SPACE } from '../../ui/theme';
 import { BackupSummary } from './BackupSummary';
-import { RefusalNotice } from './RefusalNotice';
+import { FailureNotice } from './FailureNotice';
 import { RestoreItemRow } from './RestoreItemRow';
 import { useRestore } from './useRestore';
 import { useRestoreSelection, type RestoreItem } from './useRestoreSelection';
@@ -72,7 +72,7 @@ export function RestorePreview({ backup }: { backup: OpenedBackup }) {
         ListHeaderComponent={
           <>
             <View style={styles.summary}>
-              {error && <RefusalNotice message={error} />}
+              {error && <FailureNotice message={error} />}
               <BackupSummary backup={backup} isUpToDate={isUpToDate} />
             </View>
             <SectionHeader title="Projects" count={items.length} />

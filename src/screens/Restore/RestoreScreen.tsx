@@ -1,4 +1,5 @@
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import FileWarning from 'lucide-react-native/icons/file-exclamation-point';
 import { useEffect, useState } from 'react';
 import { TaskProgress } from '../../components/storage/TaskProgress';
 import { useAppDispatch } from '../../store/hooks';
@@ -6,8 +7,19 @@ import { closeBackup, openBackup, type OpenedBackup } from '../../store/storage/
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { Screen } from '../../ui/Screen';
-import { RefusalNotice } from './RefusalNotice';
+import { useAnnouncement } from '../../ui/useAnnouncement';
 import { RestorePreview } from './RestorePreview';
+
+function Refusal({ message }: { message: string }) {
+  useAnnouncement(message);
+  return (
+    <EmptyState
+      icon={FileWarning}
+      title="Can’t restore this file"
+      message={`${message} Nothing was changed.`}
+    />
+  );
+}
 
 export function RestoreScreen() {
   const dispatch = useAppDispatch();
@@ -46,12 +58,15 @@ export function RestoreScreen() {
         </>
       }
     >
-      {error && <RefusalNotice message={error} />}
-      <EmptyState
-        icon={ArchiveRestore}
-        title="Bring projects back"
-        message="Choose a backup, or a project that a teammate exported. You’ll see what it holds before anything changes."
-      />
+      {error ? (
+        <Refusal message={error} />
+      ) : (
+        <EmptyState
+          icon={ArchiveRestore}
+          title="Bring projects back"
+          message="Choose a backup, or a project that a teammate exported. You’ll see what it holds before anything changes."
+        />
+      )}
     </Screen>
   );
 }

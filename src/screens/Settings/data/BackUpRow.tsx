@@ -16,19 +16,27 @@ export function BackUpRow() {
   const hasProjects = useAppSelector((state) => selectProjects(state).length > 0);
   const unreadableProjectCount = useAppSelector((state) => state.storage.unreadableProjects.length);
 
-  function describeLastBackup(): string {
-    if (lastBackupAt !== null) return `Last backup: ${formatInlineDateTime(lastBackupAt, now)}`;
-    return hasProjects ? 'No backup yet' : 'No projects to back up yet';
+  if (!hasProjects) {
+    return (
+      <ListRow
+        title="Back up"
+        titleColor="textSecondary"
+        subtitle="No projects to back up yet"
+        leading={<Icon glyph={Upload} />}
+      />
+    );
   }
-
+  const subtitle =
+    lastBackupAt === null
+      ? 'No backup yet'
+      : `Last backup: ${formatInlineDateTime(lastBackupAt, now)}`;
   return (
     <>
       <ListRow
         title="Back up"
         titleColor="accent"
-        subtitle={describeLastBackup()}
+        subtitle={subtitle}
         leading={<Icon glyph={Upload} color="accent" />}
-        isDisabled={!hasProjects}
         onPress={() => runExport({ createThunk: backUpProjects, unreadableProjectCount })}
       />
       {progressSheet}

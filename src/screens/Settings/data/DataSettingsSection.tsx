@@ -27,8 +27,8 @@ export function DataSettingsSection() {
         />
       </RowGroup>
       <SectionFooter>
-        A backup is one zip file with every project and its files, but never your API keys. Keep it
-        somewhere other than this phone.
+        A backup is one zip file with every project and its files, never your API keys. Keep it off
+        this phone.
       </SectionFooter>
       <RowGroup style={styles.deleteGroup}>
         <DeleteAllDataRow />

@@ -7,16 +7,20 @@ import { measureStorage, type StorageUsage } from '../../../store/storage/storag
 import { Icon } from '../../../ui/Icon';
 import { ListRow } from '../../../ui/ListRow';
 
+/** A new installation already holds its markers and settings. */
+const NEGLIGIBLE_BYTES = 1000;
+
 type Measurement = StorageUsage | 'pending' | 'failed';
 
 function describeMeasurement(measurement: Measurement) {
   if (measurement === 'pending') return { subtitle: 'Measuring…' };
   if (measurement === 'failed') return { subtitle: 'Couldn’t be measured' };
   const { documentBytes, fileBytes } = measurement;
+  if (documentBytes + fileBytes < NEGLIGIBLE_BYTES) return { value: 'Under 1 KB' };
   const files = fileBytes === 0 ? 'no files' : `files ${formatBytes(fileBytes)}`;
   return {
     value: formatBytes(documentBytes + fileBytes),
-    subtitle: `Records ${formatBytes(documentBytes)} · ${files}`,
+    subtitle: `Projects ${formatBytes(documentBytes)} · ${files}`,
   };
 }
 

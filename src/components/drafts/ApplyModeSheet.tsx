@@ -1,5 +1,5 @@
 import ListPlus from 'lucide-react-native/icons/list-plus';
-import Replace from 'lucide-react-native/icons/replace';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { describePlanEffect } from '../../domain/drafts/describePlan';
 import { planDraft, type DraftPlan } from '../../domain/drafts/planDraft';
 import { isRevision } from '../../domain/drafts/previewDraft';
@@ -10,7 +10,7 @@ import { useNow } from '../hooks/useSchedule';
 
 const MODE_OPTIONS = {
   append: { label: 'Append', icon: ListPlus },
-  replace: { label: 'Replace', icon: Replace },
+  replace: { label: 'Replace', icon: RefreshCw },
 };
 
 interface ApplyModeSheetProps {

@@ -45,6 +45,12 @@ export function StepListEditor({ project, text, onChangeText, onPreview }: StepL
     return undefined;
   }
 
+  function changeText(nextText: string) {
+    // An error that names a row stays visible while that row is corrected.
+    if (isEmpty || nextText === '') setError(undefined);
+    onChangeText(nextText);
+  }
+
   function previewText() {
     setError(isEmpty ? 'Type or paste at least one step.' : openPreview(text));
   }
@@ -92,10 +98,10 @@ export function StepListEditor({ project, text, onChangeText, onPreview }: StepL
         editable={!isPicking}
         value={text}
         error={error}
-        onChangeText={onChangeText}
+        onChangeText={changeText}
         style={styles.input}
       />
-      <FormatHelp onUseExample={isEmpty ? onChangeText : undefined} />
+      <FormatHelp onUseExample={isEmpty ? changeText : undefined} />
     </Screen>
   );
 }

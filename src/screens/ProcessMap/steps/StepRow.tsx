@@ -27,7 +27,11 @@ export function StepRow({ project, scheduledStep, onOpenStep, handle }: StepRowP
           <StatusIcon status={status} isLate={isLate} />
         </View>
         <View style={styles.texts}>
-          <Text color={status === 'done' ? 'textSecondary' : 'text'} style={styles.title}>
+          <Text
+            color={status === 'done' ? 'textSecondary' : 'text'}
+            numberOfLines={3}
+            style={styles.title}
+          >
             {step.title}
           </Text>
           <Text variant="caption" color="textSecondary" numberOfLines={3}>

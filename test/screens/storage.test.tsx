@@ -63,7 +63,7 @@ describe('Settings', () => {
 
     await tapControl('Settings');
 
-    expect(screen.getByText(/files 46 bytes/)).toBeOnTheScreen();
+    expect(screen.getByText('46 bytes of it in files')).toBeOnTheScreen();
   });
 
   test('shows when the last backup was made', async () => {

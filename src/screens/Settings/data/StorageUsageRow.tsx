@@ -17,10 +17,9 @@ function describeMeasurement(measurement: Measurement) {
   if (measurement === 'failed') return { subtitle: 'Couldn’t be measured' };
   const { documentBytes, fileBytes } = measurement;
   if (documentBytes + fileBytes < NEGLIGIBLE_BYTES) return { value: 'Under 1 KB' };
-  const files = fileBytes === 0 ? 'no files' : `files ${formatBytes(fileBytes)}`;
   return {
     value: formatBytes(documentBytes + fileBytes),
-    subtitle: `Projects ${formatBytes(documentBytes)} · ${files}`,
+    subtitle: fileBytes === 0 ? 'No files' : `${formatBytes(fileBytes)} of it in files`,
   };
 }
 

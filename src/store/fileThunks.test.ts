@@ -21,14 +21,17 @@ async function setUpProject() {
   const services = createFakeServices({ now: MONDAY_0900 });
   seedStorage(services.storage, { projects: [buildProject({ steps: buildSteps('a:1') })] });
   const store = await launchStore(services);
+  const addFrom = (source) =>
+    store.dispatch(addFile({ projectId: 'project', stepId: 'a' }, source, () => {}));
   return {
     ...services,
     services,
     dispatch: store.dispatch,
     getFiles: () => selectProject(store.getState(), 'project').files,
+    addFrom,
     addPhoto(fields = {}) {
       services.mediaPicker.queueFile({ ...PHOTO, ...fields });
-      return store.dispatch(addFile({ projectId: 'project', stepId: 'a' }, 'library', () => {}));
+      return addFrom('library');
     },
   };
 }
@@ -39,6 +42,35 @@ function runDuringNextWrite(fileSystem, action) {
     action();
   });
 }
+
+test.each([
+  ['photoCapture', 'capturePhoto', ['camera']],
+  ['videoCapture', 'captureVideo', ['camera', 'microphone']],
+  ['library', 'pickFromLibrary', []],
+  ['document', 'pickDocument', []],
+])('the source %s launches %s after prompting for %j', async (source, method, expectedPrompts) => {
+  const { addFrom, mediaPicker, permissions } = await setUpProject();
+
+  await addFrom(source);
+
+  expect(permissions.prompts).toEqual(expectedPrompts);
+  expect(mediaPicker.launches).toEqual([method]);
+});
+
+test('a video is recorded although the microphone is refused', async () => {
+  const { addFrom, mediaPicker, permissions } = await setUpProject();
+  permissions.refusePrompt('microphone');
+  mediaPicker.queueFile({ name: 'Video.mp4', mimeType: 'video/mp4' });
+
+  expect(await addFrom('videoCapture')).toEqual({ ok: true, value: 'added' });
+});
+
+test('a phone without a camera says so', async () => {
+  const { addFrom, mediaPicker } = await setUpProject();
+  mediaPicker.queueStatus('camera_unavailable');
+
+  expect((await addFrom('photoCapture')).error).toMatch(/No camera is available/);
+});
 
 test('an added file exists once, at its record’s path', async () => {
   const { addPhoto, getFiles, fileSystem } = await setUpProject();

@@ -1,4 +1,4 @@
-import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon, type IconGlyph } from './Icon';
 import { Text } from './Text';
 import { MIN_TOUCH_SIZE, RADIUS, SPACE, useTheme, type ColorName } from './theme';
@@ -45,25 +45,24 @@ export function Button({
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
       onPress={() => onPress()}
-      style={[
-        styles.button,
-        styles[size],
-        background && { backgroundColor: colors[background] },
-        style,
-      ]}
+      style={[size === 'small' && styles.smallTarget, style]}
     >
-      {isBusy && <ActivityIndicator aria-hidden color={colors[foreground]} />}
-      {icon && !isBusy && (
-        <Icon glyph={icon} color={foreground} size={size === 'large' ? 20 : 18} />
-      )}
-      <Text
-        variant={size === 'large' ? 'headline' : 'subheadStrong'}
-        color={foreground}
-        isCentered
-        style={styles.label}
+      <View
+        style={[styles.button, styles[size], background && { backgroundColor: colors[background] }]}
       >
-        {label}
-      </Text>
+        {isBusy && <ActivityIndicator aria-hidden color={colors[foreground]} />}
+        {icon && !isBusy && (
+          <Icon glyph={icon} color={foreground} size={size === 'large' ? 20 : 18} />
+        )}
+        <Text
+          variant={size === 'large' ? 'headline' : 'subheadStrong'}
+          color={foreground}
+          isCentered
+          style={styles.label}
+        >
+          {label}
+        </Text>
+      </View>
     </Touchable>
   );
 }
@@ -77,7 +76,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.lg,
     paddingVertical: SPACE.sm,
   },
-  large: { minHeight: 52, borderRadius: RADIUS.button },
-  small: { minHeight: MIN_TOUCH_SIZE, minWidth: 72, borderRadius: MIN_TOUCH_SIZE / 2 },
+  large: { flexGrow: 1, minHeight: 52, borderRadius: RADIUS.button },
+  small: { minHeight: 38, minWidth: 72, borderRadius: 19 },
+  smallTarget: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
   label: { flexShrink: 1 },
 });

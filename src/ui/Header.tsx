@@ -22,6 +22,8 @@ export function Header({ title, children }: HeaderProps) {
     });
   }, [navigation, children]);
 
+  useLayoutEffect(() => () => navigation.setOptions({ headerRight: undefined }), [navigation]);
+
   return null;
 }
 

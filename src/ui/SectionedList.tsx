@@ -1,6 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import Animated, { LinearTransition } from 'react-native-reanimated';
 import { getRowPosition, RowGroupItem } from './Card';
 import { SCREEN_STYLES } from './Screen';
 
@@ -14,19 +14,17 @@ export interface ListSection {
 
 interface ListItem {
   key: string;
-  type: 'header' | 'row' | 'placeholder';
   render: () => ReactElement;
 }
 
 function flattenSection({ key, header, rows, placeholder }: ListSection): ListItem[] {
-  const items: ListItem[] = [{ key, type: 'header', render: () => header }];
+  const items: ListItem[] = [{ key, render: () => header }];
   if (rows.length === 0 && placeholder) {
-    items.push({ key: `${key}/placeholder`, type: 'placeholder', render: () => placeholder });
+    items.push({ key: `${key}/placeholder`, render: () => placeholder });
   }
   rows.forEach((row, index) =>
     items.push({
       key: `${key}/${row.key}`,
-      type: 'row',
       render: () => (
         <RowGroupItem {...getRowPosition(index, rows.length)}>{row.render()}</RowGroupItem>
       ),
@@ -43,16 +41,22 @@ interface SectionedListProps {
   isLocked?: boolean;
 }
 
-/** A virtualized list of headed row groups. */
+const ROW_TRANSITION = LinearTransition.duration(220);
+
+/**
+ * A virtualized list of headed row groups whose rows come and go. It does not recycle rows, so the
+ * others can slide into place and a screen reader meets them in the order shown.
+ */
 export function SectionedList({ sections, header, footer, isLocked }: SectionedListProps) {
   return (
     <View style={[styles.list, isLocked && styles.locked]}>
-      <FlashList
+      <Animated.FlatList
         data={sections.flatMap(flattenSection)}
         keyExtractor={({ key }) => key}
-        getItemType={({ type }) => type}
         renderItem={({ item }) => item.render()}
-        maintainVisibleContentPosition={{ disabled: true }}
+        initialNumToRender={12}
+        windowSize={5}
+        itemLayoutAnimation={ROW_TRANSITION}
         ListHeaderComponent={header}
         ListFooterComponent={footer}
         contentContainerStyle={styles.content}

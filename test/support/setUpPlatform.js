@@ -13,3 +13,6 @@ jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
   ...require('@gorhom/bottom-sheet/mock'),
 }));
+
+// The preset's ScrollView has no node handle, which Reanimated's scroll hooks warn about.
+require('react-native').ScrollView.prototype.getScrollableNode.mockReturnValue(1);

@@ -3,7 +3,6 @@ import { useSchedule } from '../../components/hooks/useSchedule';
 import type { ScreenProps } from '../../components/navigation/routes';
 import { withProject } from '../../components/navigation/withProject';
 import { EmptyState } from '../../ui/EmptyState';
-import { Header } from '../../ui/Header';
 import { Screen } from '../../ui/Screen';
 import { StepOverview } from './StepOverview';
 
@@ -17,7 +16,6 @@ export const StepDetailScreen = withProject<ScreenProps<'StepDetail'>>(function 
     return <StepOverview key={entry.step.id} project={project} schedule={schedule} entry={entry} />;
   return (
     <Screen isScrollable>
-      <Header />
       <EmptyState
         icon={FileX}
         title="This step was deleted"

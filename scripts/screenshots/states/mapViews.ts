@@ -5,6 +5,7 @@ const HOTEL_MAP = ['Hotel refit', 'Map'];
 /** A name, a scenario and the taps that open its map. */
 const MAPS: [string, string, (string | RegExp)[]][] = [
   ['typical', 'typical', ['Episode 14', 'Map']],
+  ['long-text', 'long-text', [/^신제품/, 'Map']],
   ['3-steps', 'map-3-steps', HOTEL_MAP],
   ['16-steps', 'map-16-steps', HOTEL_MAP],
   ['120-steps', 'map-120-steps', HOTEL_MAP],
@@ -20,6 +21,11 @@ export const STATES: ScreenState[] = [
     name: 'flow-whole-map',
     scenario: 'map-120-steps',
     taps: [...HOTEL_MAP, 'Flow', 'Show the whole map'],
+  },
+  {
+    name: 'timeline-zoomed',
+    scenario: 'map-120-steps',
+    taps: [...HOTEL_MAP, 'Timeline', 'Zoom to the steps in view'],
   },
   {
     name: 'export-saved',

@@ -7,6 +7,7 @@ import { useMarkStyles } from './markStyles';
 import { getAxisExtent, type TimeAxis } from './timeAxis';
 
 const BAR_HEIGHT = 14;
+const BASELINE_SPACE = 6;
 const MIN_BAR_WIDTH = 5;
 const MIN_OVERRUN_WIDTH = 2;
 
@@ -35,7 +36,7 @@ export function TimelineBar({
   const isDelay = step.kind === 'delay';
 
   return (
-    <View style={{ width: axis.width, height: BAR_HEIGHT }}>
+    <View style={[styles.track, { width: axis.width }]}>
       <View style={[styles.bar, extent]}>
         <View style={[styles.layer, styles.full, styles[status], isDelay && styles.delay]} />
         {hasBegun && (
@@ -72,7 +73,15 @@ export function TimelineBar({
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  bar: { position: 'absolute', height: BAR_HEIGHT, borderRadius: 4, overflow: 'hidden' },
+  // Rows that scroll into view can lie outside a zoomed axis for a moment.
+  track: { height: BAR_HEIGHT + 2 * BASELINE_SPACE, overflow: 'hidden' },
+  bar: {
+    position: 'absolute',
+    top: BASELINE_SPACE,
+    height: BAR_HEIGHT,
+    borderRadius: 4,
+    overflow: 'hidden',
+  },
   layer: { position: 'absolute', top: 0, bottom: 0 },
   full: { left: 0, right: 0, borderRadius: 4, borderWidth: 1.5 },
   waiting: { borderColor: colors.outline, backgroundColor: colors.fill },
@@ -82,5 +91,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
   delay: { borderStyle: 'dashed', backgroundColor: colors.surface },
   elapsed: { backgroundColor: colors.accent },
   faint: { opacity: 0.3 },
-  baseline: { position: 'absolute', top: BAR_HEIGHT + 3 },
+  baseline: { position: 'absolute', bottom: 0 },
 }));

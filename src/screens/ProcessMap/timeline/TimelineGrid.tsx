@@ -16,13 +16,7 @@ export interface TimelineMarks {
 }
 
 /** The vertical marks behind the rows. They are drawn once, and do not scroll. */
-export function TimelineGrid({
-  axis,
-  ticks,
-  nonWorkingIntervals,
-  nowLine,
-  dueLine,
-}: TimelineMarks) {
+export function TimelineGrid({ axis, ticks, nonWorkingIntervals }: TimelineMarks) {
   const styles = useStyles();
   const markStyles = useMarkStyles();
   return (
@@ -36,6 +30,16 @@ export function TimelineGrid({
       {ticks.map(({ x }, index) => (
         <View key={index} style={[styles.column, styles.tick, { left: x }]} />
       ))}
+    </View>
+  );
+}
+
+/** The now line and the due line, in front of the rows. */
+export function TimelineLines({ axis, nowLine, dueLine }: TimelineMarks) {
+  const styles = useStyles();
+  const markStyles = useMarkStyles();
+  return (
+    <View style={[styles.column, styles.grid, { width: axis.width }]}>
       {dueLine !== null && (
         <View style={[styles.column, markStyles.dueLine, { left: getAxisX(axis, dueLine) - 1 }]} />
       )}
@@ -47,7 +51,7 @@ export function TimelineGrid({
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  grid: { right: 0 },
+  grid: { right: 0, pointerEvents: 'none' },
   column: { position: 'absolute', top: 0, bottom: 0 },
   tick: { width: 1, backgroundColor: colors.separator },
 }));

@@ -5,8 +5,8 @@ import { Text } from '../../../ui/Text';
 import { SPACE, TYPOGRAPHY } from '../../../ui/theme';
 import type { TimelineMarks } from './TimelineGrid';
 
-/** Also the least distance between two ticks. It holds "12:00 PM" at the largest label size. */
-export const TICK_LABEL_WIDTH = 62;
+/** Holds "12:00 PM". */
+const TICK_LABEL_WIDTH = 62;
 
 /** The axis labels. A screen reader skips them, since each row says its own times. */
 export function TimelineHeader({ axis, ticks }: TimelineMarks) {
@@ -26,7 +26,7 @@ export function TimelineHeader({ axis, ticks }: TimelineMarks) {
       </Text>
       <View style={{ width: axis.width, height: TYPOGRAPHY.caption.lineHeight }}>
         {ticks
-          .filter(({ x }) => x <= axis.width - TICK_LABEL_WIDTH / 2 + SPACE.xs)
+          .filter(({ x }) => x <= axis.width - SPACE.xl)
           .map(({ x, label }, index) => (
             <Text
               key={index}

@@ -45,6 +45,7 @@ export function TimelineLegend({ project, schedule, marks }: TimelineLegendProps
 
 const styles = StyleSheet.create({
   legend: {
+    flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     columnGap: SPACE.lg,

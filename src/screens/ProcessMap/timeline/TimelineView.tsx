@@ -1,22 +1,27 @@
-import { FlashList } from '@shopify/flash-list';
-import { useState } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import ZoomIn from 'lucide-react-native/icons/zoom-in';
+import ZoomOut from 'lucide-react-native/icons/zoom-out';
+import { useRef, useState } from 'react';
 import { View } from 'react-native';
 import { useSchedule } from '../../../components/hooks/useSchedule';
 import { useTimeFormatter } from '../../../components/hooks/useTimeFormatter';
 import type { Project } from '../../../domain/model/project';
-import type { Schedule } from '../../../domain/schedule/types';
+import type { Schedule, ScheduledStep } from '../../../domain/schedule/types';
 import { Separator } from '../../../ui/Card';
+import { IconButton } from '../../../ui/IconButton';
 import { createThemedStyles, RADIUS, SPACE } from '../../../ui/theme';
 import { createTicks } from './ticks';
 import { getTimeRange, isOnAxis, listNonWorkingIntervals } from './timeAxis';
-import { TimelineGrid, type TimelineMarks } from './TimelineGrid';
-import { TICK_LABEL_WIDTH, TimelineHeader } from './TimelineHeader';
+import { TimelineGrid, TimelineLines, type TimelineMarks } from './TimelineGrid';
+import { TimelineHeader } from './TimelineHeader';
 import { TimelineLegend } from './TimelineLegend';
 import { TimelineRow } from './TimelineRow';
 
 const TITLE_COLUMN_SHARE = 0.38;
 const MAX_TITLE_COLUMN_WIDTH = 220;
 const MAX_LEADING_DONE_COUNT = 5;
+/** Fewer rows than this are all in view at once. */
+const MIN_ZOOMABLE_ROW_COUNT = 9;
 
 interface TimelineViewProps {
   /** Must have at least one step. */
@@ -35,15 +40,28 @@ function TimelineChart({ project, width, onOpenStep }: TimelineViewProps & { wid
   const formatter = useTimeFormatter();
   const schedule = useSchedule(project);
   const { now } = schedule;
+  const listRef = useRef<FlashListRef<ScheduledStep>>(null);
+  // The rows that the axis fits, or undefined for the whole project.
+  const [zoomedRows, setZoomedRows] = useState<{ startIndex: number; endIndex: number }>();
+  const zoomedSteps =
+    zoomedRows && schedule.steps.slice(zoomedRows.startIndex, zoomedRows.endIndex + 1);
+  const range = getTimeRange(
+    project,
+    zoomedSteps?.length ? { ...schedule, steps: zoomedSteps } : schedule,
+  );
   const titleColumnWidth = Math.min(MAX_TITLE_COLUMN_WIDTH, width * TITLE_COLUMN_SHARE);
-  const axis = { ...getTimeRange(project, schedule), width: width - titleColumnWidth };
+  const axis = { ...range, width: width - titleColumnWidth };
   const marks: TimelineMarks = {
     axis,
-    ticks: createTicks(axis, TICK_LABEL_WIDTH, formatter),
+    ticks: createTicks(axis, formatter),
     nonWorkingIntervals: listNonWorkingIntervals(project.calendar, axis),
     nowLine: !schedule.isComplete && isOnAxis(axis, now) ? now : null,
     dueLine: isOnAxis(axis, project.dueAt) ? project.dueAt : null,
   };
+
+  function zoomToVisibleRows() {
+    setZoomedRows(listRef.current?.computeVisibleIndices());
+  }
 
   return (
     <>
@@ -52,10 +70,12 @@ function TimelineChart({ project, width, onOpenStep }: TimelineViewProps & { wid
       <View style={styles.rows}>
         <TimelineGrid {...marks} />
         <FlashList
+          ref={listRef}
           data={schedule.steps}
           initialScrollIndex={getInitialRowIndex(schedule)}
           keyExtractor={({ step }) => step.id}
           ItemSeparatorComponent={Separator}
+          onViewableItemsChanged={() => zoomedRows && zoomToVisibleRows()}
           renderItem={({ item }) => (
             <TimelineRow
               project={project}
@@ -66,9 +86,19 @@ function TimelineChart({ project, width, onOpenStep }: TimelineViewProps & { wid
             />
           )}
         />
+        <TimelineLines {...marks} />
       </View>
       <Separator />
-      <TimelineLegend project={project} schedule={schedule} marks={marks} />
+      <View style={styles.footer}>
+        <TimelineLegend project={project} schedule={schedule} marks={marks} />
+        {schedule.steps.length >= MIN_ZOOMABLE_ROW_COUNT && (
+          <IconButton
+            icon={zoomedRows ? ZoomOut : ZoomIn}
+            label={zoomedRows ? 'Show the whole project' : 'Zoom to the steps in view'}
+            onPress={zoomedRows ? () => setZoomedRows(undefined) : zoomToVisibleRows}
+          />
+        )}
+      </View>
     </>
   );
 }
@@ -101,4 +131,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     overflow: 'hidden',
   },
   rows: { flex: 1 },
+  footer: { flexDirection: 'row', alignItems: 'center' },
 }));

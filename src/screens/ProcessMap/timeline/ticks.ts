@@ -14,16 +14,20 @@ export interface Tick {
 
 interface TickInterval {
   approximateMs: number;
+  /** The least distance between two ticks, in points, that keeps their labels apart. */
+  minSpacing: number;
   /** The tick at `index`, counted from a local day, week or year boundary at or before `from`. */
   getTickDate: (from: Instant, index: number) => Date;
   formatLabel: (date: Date, formatter: TimeFormatter) => string;
 }
 
 const MONTH_MS = 30 * DAY_MS;
+const MAX_YEAR_TICK_COUNT = 4;
 
 function createMinuteInterval(minuteCount: number): TickInterval {
   return {
     approximateMs: minuteCount * MINUTE_MS,
+    minSpacing: 58,
     // Setting local minutes keeps the ticks on round times across a daylight-saving change.
     getTickDate: (from, index) => new Date(startOfDay(from).setMinutes(index * minuteCount)),
     formatLabel: (date, formatter) =>
@@ -38,6 +42,7 @@ function createDayInterval(dayCount: number): TickInterval {
     dayCount < 7 ? { weekday: 'short', day: 'numeric' } : { day: 'numeric', month: 'short' };
   return {
     approximateMs: dayCount * DAY_MS,
+    minSpacing: 50,
     getTickDate: (from, index) => addDays(startOfISOWeek(from), index * dayCount),
     formatLabel: (date, formatter) => formatter.formatWithOptions(date.getTime(), options),
   };
@@ -46,6 +51,7 @@ function createDayInterval(dayCount: number): TickInterval {
 function createMonthInterval(monthCount: number): TickInterval {
   return {
     approximateMs: monthCount * MONTH_MS,
+    minSpacing: 38,
     getTickDate: (from, index) => addMonths(startOfYear(from), index * monthCount),
     formatLabel: (date, formatter) =>
       formatter.formatWithOptions(
@@ -61,12 +67,13 @@ const TICK_INTERVALS = [
   ...[1, 2, 3, 6].map(createMonthInterval),
 ];
 
-/** Ticks on round times of the device's zone, about `minSpacing` points apart or more. */
-export function createTicks(axis: TimeAxis, minSpacing: number, formatter: TimeFormatter): Tick[] {
-  const minIntervalMs = ((axis.end - axis.start) * minSpacing) / axis.width;
+/** As many ticks as fit `axis`, on round times of the device's zone. */
+export function createTicks(axis: TimeAxis, formatter: TimeFormatter): Tick[] {
+  const spanMs = axis.end - axis.start;
   const interval =
-    TICK_INTERVALS.find(({ approximateMs }) => approximateMs >= minIntervalMs) ??
-    createMonthInterval(12 * Math.ceil(minIntervalMs / (12 * MONTH_MS)));
+    TICK_INTERVALS.find(
+      ({ approximateMs, minSpacing }) => (approximateMs / spanMs) * axis.width >= minSpacing,
+    ) ?? createMonthInterval(12 * Math.ceil(spanMs / (12 * MONTH_MS) / MAX_YEAR_TICK_COUNT));
 
   const ticks: Tick[] = [];
   let date = interval.getTickDate(axis.start, 0);

@@ -55,7 +55,7 @@ describe('createTicks', () => {
     ['four months', at(125, '09:00'), ['Feb', 'Mar', 'Apr', 'May']],
     ['seven years', at(2555, '09:00'), ['2029', '2031', '2033']],
   ])('labels an axis of %s', (_name, end, labels) => {
-    expect(createTicks(buildAxis(end), 56, formatter).map(({ label }) => label)).toEqual(labels);
+    expect(createTicks(buildAxis(end), formatter).map(({ label }) => label)).toEqual(labels);
   });
 });
 

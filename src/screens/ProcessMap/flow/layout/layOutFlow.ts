@@ -1,7 +1,8 @@
 import { sortTopologically, type GraphNode } from '../../../../domain/stepGraph';
 import { arrangeInGrid } from './arrangeInGrid';
 import { arrangeWithDagre } from './arrangeWithDagre';
-import { getNodeWidth, getRowGap, NODE_HEIGHT } from './dimensions';
+import { getNodeWidth, getRowGap, getStretchFactor, NODE_HEIGHT } from './dimensions';
+import { getHorizontalExtent } from './measureArrangement';
 import { routeEdge } from './routeEdge';
 import type { Arrangement, FlowLayout } from './types';
 
@@ -27,23 +28,16 @@ function assignLayers(steps: readonly GraphNode[]) {
 }
 
 function createLayout(arrangement: Arrangement, nodeWidth: number, rowGap: number): FlowLayout {
-  let left = Infinity;
-  let right = -Infinity;
-  for (const { centerX } of arrangement.nodes) {
-    left = Math.min(left, centerX - nodeWidth / 2);
-    right = Math.max(right, centerX + nodeWidth / 2);
-  }
-  for (const { laneXs } of arrangement.edges) {
-    left = Math.min(left, ...laneXs);
-    right = Math.max(right, ...laneXs);
-  }
+  const { left, width } = getHorizontalExtent(arrangement, nodeWidth);
+  const stretchFactor = getStretchFactor(width, nodeWidth);
+  const convertX = (x: number) => Math.floor((x - left) * stretchFactor);
 
   const nodes = arrangement.nodes
     .map(({ id, rowIndex, centerX }) => ({
       id,
-      x: Math.round(centerX - nodeWidth / 2 - left),
+      x: convertX(centerX - nodeWidth / 2),
       y: rowIndex * (NODE_HEIGHT + rowGap),
-      width: nodeWidth,
+      width: Math.floor(nodeWidth * stretchFactor),
       height: NODE_HEIGHT,
     }))
     .sort((first, second) => first.y - second.y || first.x - second.x);
@@ -51,10 +45,14 @@ function createLayout(arrangement: Arrangement, nodeWidth: number, rowGap: numbe
   const edges = arrangement.edges.flatMap(({ sourceId, targetId, laneXs }) => {
     const source = nodesById.get(sourceId);
     const target = nodesById.get(targetId);
-    const shiftedXs = laneXs.map((x) => Math.round(x - left));
-    return source && target ? routeEdge(source, target, shiftedXs, rowGap) : [];
+    return source && target ? routeEdge(source, target, laneXs.map(convertX), rowGap) : [];
   });
-  return { nodes, edges, width: right - left, height: (nodes.at(-1)?.y ?? 0) + NODE_HEIGHT };
+  return {
+    nodes,
+    edges,
+    width: Math.ceil(width * stretchFactor),
+    height: (nodes.at(-1)?.y ?? 0) + NODE_HEIGHT,
+  };
 }
 
 /** A top-to-bottom layout of `steps`, which must not be empty. */

@@ -195,6 +195,14 @@ describe('Timeline', () => {
     expect(screen.getByDisplayValue('DUB')).toBeOnTheScreen();
   });
 
+  test('zooming fits the axis to the steps in view', async () => {
+    await openView('Timeline', LONG_CHAIN);
+
+    await tapControl('Zoom to the steps in view');
+
+    expect(screen.getByText('12:00', { includeHiddenElements: true })).toBeOnTheScreen();
+  });
+
   test('a map of 500 steps renders only the rows near the viewport', async () => {
     await openView('Timeline', LONG_CHAIN);
 

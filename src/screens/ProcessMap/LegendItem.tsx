@@ -1,6 +1,5 @@
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Text } from '../../ui/Text';
-import { SPACE } from '../../ui/theme';
 
 interface LegendItemProps {
   label: string;
@@ -24,6 +23,6 @@ export function LegendItem({ label, swatchStyle }: LegendItemProps) {
 }
 
 const styles = StyleSheet.create({
-  item: { flexDirection: 'row', flexShrink: 1, alignItems: 'center', gap: SPACE.sm },
+  item: { flexDirection: 'row', flexShrink: 1, alignItems: 'center', gap: 6 },
   label: { flexShrink: 1 },
 });

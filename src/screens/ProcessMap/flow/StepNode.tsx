@@ -20,6 +20,8 @@ const TITLE_LINE_HEIGHT = 17;
 const DETAIL_FONT_SIZE = 12;
 const STATUS_SIZE = 18;
 const AVATAR_RADIUS = 10;
+/** In less space so few names fit that the nodes would look inconsistent. */
+const MIN_NAMED_DETAIL_WIDTH = 75;
 
 interface StepNodeProps {
   rect: NodeRect;
@@ -36,7 +38,7 @@ function getDetailText(step: Step, member: Member | undefined, maxWidth: number)
   const duration = formatDuration(step.estHours);
   if (step.kind === 'delay') return `Wait ${duration}`;
   const textWithName = member ? `${duration} · ${member.name}` : duration;
-  const isWideNode = maxWidth > 80;
+  const isWideNode = maxWidth >= MIN_NAMED_DETAIL_WIDTH;
   return isWideNode && estimateTextWidth(textWithName, DETAIL_FONT_SIZE) <= maxWidth
     ? textWithName
     : duration;

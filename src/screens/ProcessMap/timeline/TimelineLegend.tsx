@@ -27,12 +27,10 @@ export function TimelineLegend({ project, schedule, marks }: TimelineLegendProps
       {project.dueAt !== null && (
         <LegendItem
           label={`Due ${formatInlineDateTime(project.dueAt, schedule.now)}`}
-          swatchStyle={marks.dueLine !== null && [styles.line, markStyles.dueLine]}
+          swatchStyle={[styles.line, markStyles.dueLine]}
         />
       )}
-      {hasOverrun && (
-        <LegendItem label="Over estimate" swatchStyle={[styles.area, markStyles.overrun]} />
-      )}
+      {hasOverrun && <LegendItem label="Overrun" swatchStyle={[styles.area, markStyles.overrun]} />}
       {project.baseline && (
         <LegendItem label="Original plan" swatchStyle={[styles.bar, markStyles.baseline]} />
       )}
@@ -48,7 +46,7 @@ const styles = StyleSheet.create({
     flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
-    columnGap: SPACE.lg,
+    columnGap: SPACE.md,
     rowGap: SPACE.xs,
     paddingHorizontal: SPACE.md,
     paddingVertical: 10,

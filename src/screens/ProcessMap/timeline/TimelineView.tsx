@@ -11,7 +11,7 @@ import { Separator } from '../../../ui/Card';
 import { IconButton } from '../../../ui/IconButton';
 import { createThemedStyles, RADIUS, SPACE } from '../../../ui/theme';
 import { createTicks } from './ticks';
-import { getTimeRange, isOnAxis, listNonWorkingIntervals } from './timeAxis';
+import { getBarRange, getTimeRange, isOnAxis, listNonWorkingIntervals } from './timeAxis';
 import { TimelineGrid, TimelineLines, type TimelineMarks } from './TimelineGrid';
 import { TimelineHeader } from './TimelineHeader';
 import { TimelineLegend } from './TimelineLegend';
@@ -45,10 +45,9 @@ function TimelineChart({ project, width, onOpenStep }: TimelineViewProps & { wid
   const [zoomedRows, setZoomedRows] = useState<{ startIndex: number; endIndex: number }>();
   const zoomedSteps =
     zoomedRows && schedule.steps.slice(zoomedRows.startIndex, zoomedRows.endIndex + 1);
-  const range = getTimeRange(
-    project,
-    zoomedSteps?.length ? { ...schedule, steps: zoomedSteps } : schedule,
-  );
+  const range = zoomedSteps?.length
+    ? getBarRange(project, zoomedSteps)
+    : getTimeRange(project, schedule);
   const titleColumnWidth = Math.min(MAX_TITLE_COLUMN_WIDTH, width * TITLE_COLUMN_SHARE);
   const axis = { ...range, width: width - titleColumnWidth };
   const marks: TimelineMarks = {

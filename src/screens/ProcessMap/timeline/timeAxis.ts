@@ -1,7 +1,7 @@
 import type { Interval } from '../../../domain/calendar/shifts';
 import { listWorkingIntervals } from '../../../domain/calendar/workingTime';
 import type { Project, WorkCalendar } from '../../../domain/model/project';
-import type { Schedule } from '../../../domain/schedule/types';
+import type { Schedule, ScheduledStep } from '../../../domain/schedule/types';
 import { DAY_MS, HOUR_MS, type Instant } from '../../../domain/time';
 
 /** A time range drawn across `width` points. */
@@ -28,24 +28,34 @@ export function isOnAxis(axis: TimeAxis, instant: Instant | null): instant is In
   return instant !== null && instant >= axis.start && instant <= axis.end;
 }
 
-/** Covers every bar, and now and the due date unless they would halve the width of the bars. */
-export function getTimeRange(project: Project, schedule: Schedule): Interval {
-  const barTimes = schedule.steps.flatMap(({ step, plannedStart, expectedEnd }) => {
+function listBarTimes(project: Project, steps: readonly ScheduledStep[]): Instant[] {
+  return steps.flatMap(({ step, plannedStart, expectedEnd }) => {
     const baselineWindow = project.baseline?.windowsByStepId[step.id];
     const baselineTimes = baselineWindow ? [baselineWindow.start, baselineWindow.end] : [];
     return [plannedStart, expectedEnd, ...baselineTimes];
   });
-  const barStart = Math.min(...barTimes);
-  const barEnd = Math.max(barStart + HOUR_MS, ...barTimes);
-  const barSpan = barEnd - barStart;
+}
 
-  const markerTimes = [schedule.isComplete ? null : schedule.now, project.dueAt]
-    .filter((time) => time !== null)
-    .filter((time) => time >= barStart - barSpan && time <= barEnd + barSpan);
-  const start = Math.min(barStart, ...markerTimes);
-  const end = Math.max(barEnd, ...markerTimes);
+function createPaddedRange(times: readonly Instant[]): Interval {
+  const start = Math.min(...times);
+  const end = Math.max(start + HOUR_MS, ...times);
   const padding = Math.round((end - start) * RANGE_PADDING);
   return { start: start - padding, end: end + padding };
+}
+
+/** Covers the bars of `steps`, which must not be empty. */
+export function getBarRange(project: Project, steps: readonly ScheduledStep[]): Interval {
+  return createPaddedRange(listBarTimes(project, steps));
+}
+
+/** Covers every bar, and now and the due date unless they would halve the width of the bars. */
+export function getTimeRange(project: Project, schedule: Schedule): Interval {
+  const barTimes = listBarTimes(project, schedule.steps);
+  const { start, end } = createPaddedRange(barTimes);
+  const markerTimes = [schedule.isComplete ? null : schedule.now, project.dueAt]
+    .filter((time) => time !== null)
+    .filter((time) => Math.max(start - time, time - end) <= end - start);
+  return createPaddedRange([...barTimes, ...markerTimes]);
 }
 
 /** The non-working periods that are wide enough to shade: on a long axis, weekends but not nights. */

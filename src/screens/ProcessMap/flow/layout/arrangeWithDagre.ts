@@ -1,27 +1,23 @@
 import { Graph, layout, type EdgeLabel, type GraphLabel, type NodeLabel } from '@dagrejs/dagre';
 import type { GraphNode } from '../../../../domain/stepGraph';
 import { COLUMN_GAP, NODE_HEIGHT } from './dimensions';
-import { countCrossings, getHorizontalExtent } from './measureArrangement';
+import { countCrossings } from './measureArrangement';
 import type { Arrangement } from './types';
 
 /** The default ranker gives the shortest edges, and takes twice as long above this count. */
 const MAX_OPTIMAL_RANKER_NODE_COUNT = 60;
 
-/** Up to this count, four runs together take less than a tenth of a second. */
-const MAX_MULTI_RUN_NODE_COUNT = 12;
+const MAX_RETRIED_NODE_COUNT = 12;
 
-function runDagre(
-  steps: readonly GraphNode[],
-  nodeWidth: number,
-  ranker: GraphLabel['ranker'],
-): Arrangement {
+function runDagre(steps: readonly GraphNode[], nodeWidth: number): Arrangement {
   const graph = new Graph<GraphLabel, NodeLabel, EdgeLabel>().setGraph({
     nodesep: COLUMN_GAP,
     edgesep: COLUMN_GAP,
-    ranker,
+    ranker: steps.length <= MAX_OPTIMAL_RANKER_NODE_COUNT ? 'network-simplex' : 'tight-tree',
   });
   for (const { id } of steps) graph.setNode(id, { width: nodeWidth, height: NODE_HEIGHT });
-  for (const { id, predecessorIds } of steps) {
+  // Dagre puts the target of a later edge further left.
+  for (const { id, predecessorIds } of [...steps].reverse()) {
     for (const predecessorId of predecessorIds) graph.setEdge(predecessorId, id, {});
   }
 
@@ -42,26 +38,15 @@ function runDagre(
 }
 
 /**
- * Minimizes edge crossings and keeps chains straight. The result depends on the ranker and the input
- * order, so a small graph, where one crossing stands out, gets the best of several runs.
+ * Minimizes edge crossings and keeps chains straight. Dagre's result depends on the input order, so
+ * a small graph, in which one crossing stands out, is retried in other orders.
  */
 export function arrangeWithDagre(steps: readonly GraphNode[], nodeWidth: number): Arrangement {
-  // Dagre places later siblings further left.
-  const reversedSteps = [...steps].reverse();
-  if (steps.length > MAX_MULTI_RUN_NODE_COUNT) {
-    const isSmall = steps.length <= MAX_OPTIMAL_RANKER_NODE_COUNT;
-    return runDagre(reversedSteps, nodeWidth, isSmall ? 'network-simplex' : 'tight-tree');
+  let best = runDagre(steps, nodeWidth);
+  if (steps.length > MAX_RETRIED_NODE_COUNT) return best;
+  for (let offset = 1; offset < steps.length && countCrossings(best) > 0; offset++) {
+    const candidate = runDagre([...steps.slice(offset), ...steps.slice(0, offset)], nodeWidth);
+    if (countCrossings(candidate) < countCrossings(best)) best = candidate;
   }
-  return [reversedSteps, steps]
-    .flatMap((order) => [
-      runDagre(order, nodeWidth, 'network-simplex'),
-      runDagre(order, nodeWidth, 'tight-tree'),
-    ])
-    .reduce((best, candidate) => {
-      const difference =
-        countCrossings(candidate) - countCrossings(best) ||
-        getHorizontalExtent(candidate, nodeWidth).width -
-          getHorizontalExtent(best, nodeWidth).width;
-      return difference < 0 ? candidate : best;
-    });
+  return best;
 }

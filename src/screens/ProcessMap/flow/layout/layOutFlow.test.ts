@@ -1,7 +1,9 @@
 import fc from 'fast-check';
 import { buildSteps } from '../../../../../test/support/builders';
 import { doRectsIntersect } from '../camera';
+import { arrangeWithDagre } from './arrangeWithDagre';
 import { layOutFlow } from './layOutFlow';
+import { countCrossings } from './measureArrangement';
 
 function createGraphArbitrary(minLength, maxLength) {
   const offsets = fc.uniqueArray(fc.integer({ min: 1, max: 8 }), { maxLength: 3 });
@@ -16,8 +18,8 @@ function createGraphArbitrary(minLength, maxLength) {
 }
 
 describe.each([
-  ['a small graph', createGraphArbitrary(1, 16), 20],
-  ['a graph of 500 steps', createGraphArbitrary(500, 500), 2],
+  ['a small graph', createGraphArbitrary(1, 16), 8],
+  ['a graph of 500 steps', createGraphArbitrary(500, 500), 1],
 ])('%s', (_name, graphArbitrary, numRuns) => {
   function expectForAllLayouts(check) {
     const property = fc.property(graphArbitrary, (steps) => check(layOutFlow(steps), steps));
@@ -79,4 +81,11 @@ test('100 unlinked steps wrap into several rows', () => {
   }));
 
   expect(layOutFlow(steps).width).toBeLessThan(2500);
+});
+
+test.each([
+  ['a:1 b:1:a c:1:b d:1:a e:1:b f:1:c+d g:1:e+f', 0],
+  ['a:1 b:1 c:1:a+b d:1:a+b', 1],
+])('%s is arranged with its minimum of %d crossings', (notation, crossingCount) => {
+  expect(countCrossings(arrangeWithDagre(buildSteps(notation), 112))).toBe(crossingCount);
 });

@@ -32,7 +32,7 @@ export function ForecastSheet({ forecast, onClose }: ForecastSheetProps) {
   return (
     <Sheet
       title="Likely finish"
-      message={`The open steps were played out ${forecast.trialCount} times, with durations like those in your History. In 8 of 10, the project finished in this range.`}
+      message={`The open steps were played out ${forecast.trialCount} times on this phone, with durations like past ones. In 8 of 10, the project finished in this range.`}
       onClose={onClose}
     >
       <View>
@@ -57,8 +57,9 @@ export function ForecastSheet({ forecast, onClose }: ForecastSheetProps) {
           )}
         </RowGroup>
         <SectionFooter>
-          The expected finish assumes that each step starts at once and takes as long as planned.
-          This range uses what really happened, and is worked out on this phone.
+          The range can start after the expected finish, which assumes that every step starts at
+          once and keeps to its estimate. The range allows for the overruns and waits in your
+          History.
         </SectionFooter>
       </View>
     </Sheet>

@@ -28,7 +28,22 @@ test.each([
     { recordCount: 0, lateCount: 0, estHours: 0, actualHours: 0 },
   ],
 ])('totals follow the filter %j', (filter, expected) => {
-  expect(getHistoryTotals(filterHistory(PROJECTS, { ...NO_FILTER, ...filter }))).toEqual(expected);
+  expect(getHistoryTotals(filterHistory(PROJECTS, { ...NO_FILTER, ...filter }))).toMatchObject(
+    expected,
+  );
+});
+
+test('a step done again after a rework request is planned once', () => {
+  const rework = { requestedAt: 0, reason: 'No captions.' };
+  const run = buildRun('run', [
+    { estHours: 2, actualHours: 2, rework },
+    { estHours: 2, actualHours: 0.5 },
+  ]);
+  expect(getHistoryTotals(filterHistory([run], NO_FILTER))).toMatchObject({
+    repeatCount: 1,
+    estHours: 2,
+    actualHours: 2.5,
+  });
 });
 
 test('the same name in two projects is one person', () => {

@@ -45,6 +45,7 @@ export function getHistoryTotals(groups: readonly RecordGroup[]): HistoryTotals 
   return {
     recordCount: sumField('recordCount'),
     lateCount: sumField('lateCount'),
+    repeatCount: sumField('repeatCount'),
     estHours: sumField('estHours'),
     actualHours: sumField('actualHours'),
   };

@@ -6,25 +6,34 @@ import type { Instant } from '../time';
 export interface RecordSummary {
   recordCount: number;
   lateCount: number;
+  /** Attempts that followed a rework request. */
+  repeatCount: number;
+  /** Without the repeated attempts, which were never planned. */
   estHours: number;
   actualHours: number;
   /** -Infinity when there are no records. */
   lastFinishedAt: Instant;
 }
 
+/** `records` are in the order in which they were written. */
 export const summarizeRecords = memoizeByIdentity(
   (records: readonly RunRecord[]): RecordSummary => {
+    const reworkedLineageIds: string[] = [];
     let lateCount = 0;
+    let repeatCount = 0;
     let estHours = 0;
     let actualHours = 0;
     let lastFinishedAt = -Infinity;
     for (const record of records) {
+      if (reworkedLineageIds.includes(record.lineageId)) repeatCount++;
+      else estHours += record.estHours;
+      if (record.rework) reworkedLineageIds.push(record.lineageId);
       if (isRecordLate(record)) lateCount++;
-      estHours += record.estHours;
       actualHours += record.actualHours;
       if (record.finishedAt > lastFinishedAt) lastFinishedAt = record.finishedAt;
     }
-    return { recordCount: records.length, lateCount, estHours, actualHours, lastFinishedAt };
+    const recordCount = records.length;
+    return { recordCount, lateCount, repeatCount, estHours, actualHours, lastFinishedAt };
   },
 );
 

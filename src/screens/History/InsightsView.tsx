@@ -24,7 +24,10 @@ export function InsightsView({ projects, initialProcessId }: InsightsViewProps) 
   const [selectedId, setSelectedId] = useState(initialProcessId);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const processes = useMemo(() => listProcesses(projects), [projects]);
-  const process = processes.find(({ processId }) => processId === selectedId) ?? processes[0];
+  const process =
+    processes.find(({ processId }) => processId === selectedId) ??
+    processes.find(({ runCount }) => runCount > 1) ??
+    processes[0];
   const insights = useMemo(
     () => process && getProcessInsights(getRecentRuns(projects, process.processId), now),
     [projects, process, now],
@@ -44,7 +47,11 @@ export function InsightsView({ projects, initialProcessId }: InsightsViewProps) 
           />
         </ChipScroller>
       </View>
-      <ScrollView key={process.processId} contentContainerStyle={SCREEN_STYLES.scrollContent}>
+      <ScrollView
+        key={process.processId}
+        tabIndex={0}
+        contentContainerStyle={SCREEN_STYLES.scrollContent}
+      >
         <RunDurationSection runDurations={insights.runDurations} />
         <OverrunSection steps={insights.overrunningSteps} />
         <QueueSection steps={insights.queuedSteps} queueHoursPerRun={insights.queueHoursPerRun} />

@@ -109,7 +109,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   legendMark: { width: 14, height: 2, borderRadius: 1, backgroundColor: colors.text },
   plot: {
     flexDirection: 'row',
-    justifyContent: 'space-between',
     gap: 6,
     height: PLOT_HEIGHT + 2,
     marginTop: SPACE.xs,
@@ -117,7 +116,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderBottomWidth: 1,
     borderColor: colors.separator,
   },
-  column: { flex: 1, maxWidth: 96, justifyContent: 'flex-end' },
+  column: { flex: 1, justifyContent: 'flex-end' },
   bar: {
     minHeight: 2,
     borderTopLeftRadius: 5,

@@ -25,6 +25,10 @@ export function TotalsCard({ totals }: { totals: HistoryTotals }) {
   const actualHours = roundTotal(totals.actualHours);
   const difference = formatDurationDifference(roundTotal(actualHours - estHours));
   const counts = `${formatCount(totals.recordCount, 'finished step')}, ${totals.lateCount || 'none'} late`;
+  const repeats =
+    totals.repeatCount > 0
+      ? `. Planned leaves out ${formatCount(totals.repeatCount, 'repeat')}.`
+      : '';
   return (
     <View>
       <FigureCard
@@ -34,7 +38,7 @@ export function TotalsCard({ totals }: { totals: HistoryTotals }) {
           { label: 'Difference', value: groupDigits(difference) },
         ]}
       />
-      <SectionFooter>{groupDigits(counts)}</SectionFooter>
+      <SectionFooter>{groupDigits(counts + repeats)}</SectionFooter>
     </View>
   );
 }

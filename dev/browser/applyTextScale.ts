@@ -4,7 +4,7 @@ interface Fiber {
 }
 
 const TEXT_SELECTOR = '#app :is([dir="auto"], input, textarea):not([data-scaled])';
-const MAX_FIBER_DEPTH = 4;
+const MAX_FIBER_DEPTH = 8;
 
 /** react-native-web drops `maxFontSizeMultiplier`, so it is read from the rendering component. */
 function getMaxScale(element: Element): number {

@@ -1,7 +1,8 @@
 import { createFakeServices } from '../../dev/fakes/createFakeServices';
 import { seedStorage } from '../../dev/scenarios/seedStorage';
 import { API_KEY } from '../../test/ai/setUpProvider';
-import { buildProject, MONDAY_0900 } from '../../test/support/builders';
+import { buildFileItem } from '../../test/support/buildFileItem';
+import { buildProject, buildSteps, MONDAY_0900 } from '../../test/support/builders';
 import { createSuccess } from '../domain/result';
 import { sendChatMessage, updateProviderSettings } from './aiThunks';
 import { saveApiKey } from './apiKeyThunks';
@@ -10,9 +11,9 @@ import { updateProject } from './projectThunks';
 import { selectProject, selectProjects } from './selectors';
 import { deleteAllData, deleteProject } from './storage/storageThunks';
 
-async function setUpStore({ hasConsent = true } = {}) {
+async function setUpStore({ hasConsent = true, projects = [buildProject()] } = {}) {
   const services = createFakeServices({ now: MONDAY_0900 });
-  seedStorage(services.storage, { projects: [buildProject()] });
+  seedStorage(services.storage, { projects });
   const store = createStore(services);
   await store.dispatch(saveApiKey('gemini', API_KEY));
   store.dispatch(updateProviderSettings('gemini', { hasConsent }));
@@ -30,6 +31,27 @@ test('no request is made without consent', async () => {
   await sendMessage();
 
   expect(services.aiFetch.requests).toEqual([]);
+});
+
+test('a request has the steps but no notes, comments, files or other projects', async () => {
+  const author = { authorId: null, authorName: null };
+  const project = buildProject({
+    name: 'Private name',
+    description: 'Private description',
+    steps: buildSteps('publish:1', { publish: { notes: 'Private note' } }),
+    comments: [
+      { id: 'comment', stepId: 'publish', text: 'Private comment', createdAt: 0, ...author },
+    ],
+    files: [buildFileItem({ stepId: 'publish', name: 'Private photo.jpg' })],
+  });
+  const otherProject = buildProject({ id: 'other', steps: buildSteps('private:1') });
+  const { services, sendMessage } = await setUpStore({ projects: [project, otherProject] });
+
+  await sendMessage();
+
+  const requestJson = JSON.stringify(services.aiFetch.requests);
+  expect(requestJson).toContain('PUBLISH');
+  expect(requestJson).not.toMatch(/private/i);
 });
 
 test('a request carries the earlier exchange', async () => {

@@ -9,7 +9,6 @@ export async function renderChat({
   apiKey = API_KEY,
   hasConsent = true,
   project = buildProject(),
-  otherProjects = [],
 } = {}) {
   const defaults = { hasConsent: false, model: null };
   const aiProviders = {
@@ -18,7 +17,7 @@ export async function renderChat({
     [providerId]: { ...defaults, hasConsent },
   };
   const app = await renderApp({
-    projects: [project, ...otherProjects],
+    projects: [project],
     settings: { aiProviderId: providerId, aiProviders },
     setUp: ({ secrets }) => apiKey && secrets.setApiKey(providerId, apiKey),
   });

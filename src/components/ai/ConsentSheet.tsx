@@ -35,7 +35,7 @@ function listFacts(providerId: AiProviderId) {
     {
       icon: Lock,
       title: 'Never sent',
-      text: 'Notes, comments, files, history and other projects.',
+      text: 'Notes, comments, files, past runs and other projects.',
     },
     { icon: Eye, title: `How ${company} uses it`, text: dataUseNotice },
     { icon: CreditCard, title: 'Cost and terms', text: billingNotice },

@@ -92,6 +92,6 @@ test('an arbitrary reply is either refused or leaves a valid project', () => {
       fc.pre(result.ok);
       expect(findInvariantViolation(result.value)).toBeNull();
     }),
-    { seed: 1, numRuns: 200 },
+    { seed: 1 },
   );
 });

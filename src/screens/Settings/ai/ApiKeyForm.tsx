@@ -59,9 +59,7 @@ export function ApiKeyForm({ providerId }: { providerId: AiProviderId }) {
         label={`${name} API key`}
         placeholder={hasApiKey ? KEY_MASK : 'Paste your key'}
         hint={
-          hasApiKey
-            ? 'Saved on this phone only. Paste another to replace it.'
-            : `Create one at ${consoleHost}.`
+          hasApiKey ? 'Saved on this phone. Paste to replace it.' : `Create one at ${consoleHost}.`
         }
         error={error}
         value={text}
@@ -113,13 +111,7 @@ export function ApiKeyForm({ providerId }: { providerId: AiProviderId }) {
 function KeyAcceptedNotice() {
   const title = 'Key accepted';
   useAnnouncement(title);
-  return (
-    <Notice
-      icon={CircleCheck}
-      title={title}
-      message="The test doesn’t check your credit or quota."
-    />
-  );
+  return <Notice icon={CircleCheck} title={title} message="Credit and quota aren’t checked." />;
 }
 
 const styles = StyleSheet.create({

@@ -1,19 +1,20 @@
 .notification-banner {
   position: absolute;
   z-index: 10;
-  inset: 8px 8px auto;
+  /* It cannot be swiped away, so it leaves the header's buttons within reach. */
+  inset: 6px 52px auto;
   display: grid;
   gap: 2px;
-  padding: 13px 16px;
+  padding: 9px 14px;
   border: 0;
-  border-radius: 22px;
+  border-radius: 18px;
   color-scheme: light dark;
   background: light-dark(#ffffff, #2b2d37);
   color: light-dark(#16171d, #f2f2f6);
   box-shadow: 0 8px 28px rgb(0 0 0 / 22%);
   font: inherit;
-  font-size: 15px;
-  line-height: 20px;
+  font-size: 14px;
+  line-height: 18px;
   text-align: start;
   cursor: pointer;
   animation: notification-banner 4s both;

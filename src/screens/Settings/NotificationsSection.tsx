@@ -37,7 +37,7 @@ const NOTICES = {
     icon: Bell,
     tone: 'accent',
     title: 'Notifications need your permission',
-    message: 'They’re made on this phone and work offline.',
+    message: 'They work offline and need no account.',
     actionLabel: 'Allow notifications',
   },
   denied: {

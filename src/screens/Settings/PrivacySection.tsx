@@ -10,7 +10,7 @@ import { SectionFooter, SectionHeader } from '../../ui/SectionHeader';
 const PLATFORM_BACKUP_TEXT =
   Platform.OS === 'android'
     ? 'If it’s on, Android copies your projects to your account, without their files or your API keys.'
-    : 'If it’s on, iCloud keeps a copy of your projects and their files. API keys never move to another phone.';
+    : 'If it’s on, iCloud keeps your projects and their files. API keys stay on this phone.';
 
 export function PrivacySection() {
   return (

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import type { Member } from '../domain/model/project';
 import { Chip, ChipScroller } from '../ui/Chip';
 import { MemberAvatar } from './MemberAvatar';
@@ -11,6 +12,11 @@ interface MemberChipsProps {
 }
 
 export function MemberChips({ members, selectedMember, noneLabel, onSelect }: MemberChipsProps) {
+  // The member selected on mount comes first, so that it starts in view.
+  const [leadingId] = useState(selectedMember?.id);
+  const orderedMembers = [...members].sort(
+    (first, second) => Number(second.id === leadingId) - Number(first.id === leadingId),
+  );
   return (
     <ChipScroller>
       {noneLabel && (
@@ -21,7 +27,7 @@ export function MemberChips({ members, selectedMember, noneLabel, onSelect }: Me
           onPress={() => onSelect(undefined)}
         />
       )}
-      {members.map((member) => (
+      {orderedMembers.map((member) => (
         <Chip
           key={member.id}
           role="radio"

@@ -17,6 +17,7 @@ import { useSchedule } from '../hooks/useSchedule';
 import { useTimeFormatter } from '../hooks/useTimeFormatter';
 import { LateBadge } from '../LateBadge';
 import { useAppNavigation } from '../navigation/routes';
+import { StatusIcon } from '../StatusIcon';
 
 /** Selects its own project, so that a change re-renders one card and not the list. */
 export const ProjectCard = memo(function ProjectCard({ projectId }: { projectId: string }) {
@@ -62,7 +63,11 @@ function CardContent({ project }: { project: Project }) {
         </View>
         <Separator />
         <View style={styles.activity}>
-          {activity.members.length > 0 && <AvatarStack members={activity.members} />}
+          {activity.members.length > 0 ? (
+            <AvatarStack members={activity.members} />
+          ) : (
+            <StatusIcon status={activity.status} />
+          )}
           <Text
             variant="subhead"
             color="textSecondary"

@@ -11,6 +11,7 @@ import { ProgressBar } from '../../ui/ProgressBar';
 import { Text } from '../../ui/Text';
 import { useTimeFormatter } from '../hooks/useTimeFormatter';
 import { StepAvatar } from '../MemberAvatar';
+import { StatusIcon } from '../StatusIcon';
 import { DrawnCheck } from './DrawnCheck';
 import { StepRowFrame } from './StepRowFrame';
 import type { RunStepAction } from './useStepActions';
@@ -19,8 +20,8 @@ interface StepRowProps {
   project: Project;
   entry: ScheduledStep;
   now: Instant;
-  /** The start of the subtitle. Defaults to the assignee. */
-  context?: string;
+  /** For a list of one member's steps: shows the project and the status, not the assignee. */
+  showsProject?: boolean;
   /** A lesson from an earlier run. */
   hint?: string;
   isStartEmphasized?: boolean;
@@ -31,7 +32,7 @@ interface StepRowProps {
 
 /** A step with its Start or Finish button. */
 export function StepRow(props: StepRowProps) {
-  const { project, entry, now, context, hint, isLeaving } = props;
+  const { project, entry, now, showsProject, hint, isLeaving } = props;
   const { step, status, isLate, spentHours } = entry;
   const formatter = useTimeFormatter();
   const lateness = describeLateness(entry, now);
@@ -43,10 +44,19 @@ export function StepRow(props: StepRowProps) {
       stepId={step.id}
       title={step.title}
       titleColor={status === 'done' ? 'textSecondary' : 'text'}
-      leading={<StepAvatar project={project} step={step} />}
+      leading={
+        showsProject ? (
+          <View style={styles.status}>
+            <StatusIcon status={status} isLate={isLate} size={28} />
+          </View>
+        ) : (
+          <StepAvatar project={project} step={step} />
+        )
+      }
       subtitle={
         <>
-          {context ?? getAssigneeLabel(project, step)} · {describeTiming(entry, now, formatter)}
+          {showsProject ? project.name : getAssigneeLabel(project, step)} ·{' '}
+          {describeTiming(entry, now, formatter)}
           {lateness && ' · '}
           {lateness && (
             <Text variant="subheadStrong" color="danger">
@@ -106,6 +116,7 @@ function PastRunHint({ text }: { text: string }) {
 }
 
 const styles = StyleSheet.create({
+  status: { padding: 4 },
   hint: { flexDirection: 'row', gap: 6 },
   hintText: { flex: 1 },
 });

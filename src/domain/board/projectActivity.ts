@@ -2,14 +2,17 @@ import { formatCount, formatNameList } from '../format/quantities';
 import type { TimeFormatter } from '../format/timeFormatter';
 import { findMember } from '../model/lookups';
 import type { Member, Project } from '../model/project';
-import type { Schedule, ScheduledStep } from '../schedule/types';
+import type { Schedule, ScheduledStep, StepStatus } from '../schedule/types';
 import { MINUTE_MS } from '../time';
 
 export interface ProjectActivity {
+  status: StepStatus;
   text: string;
   /** The members that `text` names. */
   members: Member[];
 }
+
+type ActivityText = Omit<ProjectActivity, 'status'>;
 
 function getAssignees(project: Project, entries: readonly ScheduledStep[]): Member[] {
   const assigneeIds = new Set(entries.map(({ step }) => step.assigneeId));
@@ -20,7 +23,7 @@ function describeWork(
   project: Project,
   first: ScheduledStep,
   entries: ScheduledStep[],
-): ProjectActivity {
+): ActivityText {
   const members = getAssignees(project, entries);
   const names = formatNameList(members.map(({ name }) => name));
   const subject = entries.length === 1 ? first.step.title : formatCount(entries.length, 'step');
@@ -36,7 +39,7 @@ function describeNextTurn(
   entry: ScheduledStep,
   { now }: Schedule,
   formatter: TimeFormatter,
-): ProjectActivity {
+): ActivityText {
   const members = getAssignees(project, [entry]);
   const name = members[0]?.name;
   const { title } = entry.step;
@@ -57,15 +60,20 @@ export function getProjectActivity(
 ): ProjectActivity {
   const runningSteps = schedule.steps.filter(({ status }) => status === 'in_progress');
   const workSteps = runningSteps.filter(({ step }) => step.kind === 'work');
-  if (workSteps[0]) return describeWork(project, workSteps[0], workSteps);
+  if (workSteps[0])
+    return { status: 'in_progress', ...describeWork(project, workSteps[0], workSteps) };
 
   const readyStep = schedule.steps.find(({ status }) => status === 'ready');
-  if (readyStep) return describeNextTurn(project, readyStep, schedule, formatter);
-  if (runningSteps[0]) return { members: [], text: `Waiting: ${runningSteps[0].step.title}` };
+  if (readyStep)
+    return { status: 'ready', ...describeNextTurn(project, readyStep, schedule, formatter) };
+  if (runningSteps[0])
+    return { status: 'in_progress', members: [], text: `Waiting: ${runningSteps[0].step.title}` };
 
   const waitingStep = schedule.steps.find(({ status }) => status === 'waiting');
-  if (waitingStep) return describeNextTurn(project, waitingStep, schedule, formatter);
+  if (waitingStep)
+    return { status: 'waiting', ...describeNextTurn(project, waitingStep, schedule, formatter) };
   return {
+    status: schedule.isComplete ? 'done' : 'waiting',
     members: [],
     text: schedule.isComplete
       ? `${formatCount(schedule.steps.length, 'step')} done`

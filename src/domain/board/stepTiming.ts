@@ -34,6 +34,6 @@ export function describeTiming(
       if (readyAt <= now + MINUTE_MS) return estimate;
       return `${estimate} · from ${formatter.formatInlineDateTime(readyAt, now)}`;
     case 'waiting':
-      return `${estimate} · from ${formatter.formatInlineDateTime(plannedStart, now)}`;
+      return formatter.formatInlineDateTime(plannedStart, now);
   }
 }

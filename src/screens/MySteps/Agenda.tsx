@@ -29,7 +29,7 @@ export function Agenda({ projects, member }: { projects: readonly Project[]; mem
             project={project}
             entry={entry}
             now={now}
-            context={project.name}
+            showsProject
             isStartEmphasized={index === 0 && inProgressItems.length === 0}
             onAction={runStepAction}
           />

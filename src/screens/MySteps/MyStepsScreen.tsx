@@ -14,6 +14,7 @@ import { EmptyState } from '../../ui/EmptyState';
 import { Screen } from '../../ui/Screen';
 import { SPACE } from '../../ui/theme';
 import { Agenda } from './Agenda';
+import { NameList } from './NameList';
 
 /** With more names than this, chips are too slow to scan and the list is searchable instead. */
 const MAX_CHIP_COUNT = 12;
@@ -41,21 +42,15 @@ export function MyStepsScreen() {
     );
   }
 
+  if (!member) return <NameList members={members} onSelect={selectMember} />;
+
   const Chooser = members.length > MAX_CHIP_COUNT ? MemberChooser : MemberChips;
   return (
     <Screen>
       <View style={styles.chooser}>
         <Chooser members={members} selectedMember={member} onSelect={selectMember} />
       </View>
-      {member ? (
-        <Agenda projects={activeProjects} member={member} />
-      ) : (
-        <EmptyState
-          icon={Users}
-          title="Who are you?"
-          message="Choose your name above to see your steps from every project."
-        />
-      )}
+      <Agenda projects={activeProjects} member={member} />
     </Screen>
   );
 }

@@ -84,7 +84,7 @@ function createStepRow(state: BoardState, entry: ScheduledStep, isStartEmphasize
   return { key: step.id, render };
 }
 
-/** Recent hand-offs first, and after them a row that shares the first one. */
+/** Recent hand-offs first, with a row under the first that shares it. */
 function createReadyRows(
   state: BoardState,
   readySteps: ScheduledStep[],
@@ -97,10 +97,11 @@ function createReadyRows(
   );
   const [firstHandoff] = handoffs;
   if (!firstHandoff || project.isArchived) return rows;
-  return [
-    ...rows,
-    { key: 'share', render: () => <ShareHandoffRow project={project} entry={firstHandoff} /> },
-  ];
+  const shareRow = {
+    key: 'share',
+    render: () => <ShareHandoffRow project={project} entry={firstHandoff} />,
+  };
+  return [...rows.slice(0, 1), shareRow, ...rows.slice(1)];
 }
 
 export function createStepSections(state: BoardState): ListSection[] {

@@ -33,10 +33,10 @@ export function ExampleSheet({ onClose }: { onClose: () => void }) {
   return (
     <ActionSheet
       title="Start from an example"
-      message="It becomes your own project, to try out or to change."
+      message="Try it as it is, or change it to fit your work."
       actions={EXAMPLE_PROCESSES.map((example) => ({
         label: example.name,
-        description: `${example.summary} · ${formatCount(example.stepCount, 'step')}`,
+        description: `${formatCount(example.stepCount, 'step')} · ${example.summary}`,
         icon: ICONS_BY_EXAMPLE_ID[example.id] ?? Workflow,
         onPress: () => openExample(example),
       }))}

@@ -29,20 +29,18 @@ export function ToastProvider({ children }: { children: ReactNode }) {
     return () => setAnchors((entries) => entries.filter((other) => other !== entry));
   }, []);
 
-  const anchor = anchors.some(({ value }) => value === 'top')
-    ? 'top'
-    : (anchors.at(-1)?.value ?? 0);
-  const position =
-    anchor === 'top'
-      ? { top: insets.top + SPACE.sm }
-      : { bottom: Math.max(anchor, insets.bottom) + SPACE.md };
+  const isAtTop = anchors.some(({ value }) => value === 'top');
+  const clearances = anchors.map(({ value }) => (value === 'top' ? 0 : value));
+  const position = isAtTop
+    ? { top: insets.top + SPACE.sm }
+    : { bottom: Math.max(insets.bottom, ...clearances) + SPACE.md };
 
   return (
     <ToastContext value={showToast}>
       <ToastAnchorContext value={registerAnchor}>{children}</ToastAnchorContext>
       {toast && (
         <View style={[styles.container, position]}>
-          <KeyboardStickyView enabled={anchor !== 'top'} offset={{ opened: insets.bottom }}>
+          <KeyboardStickyView enabled={!isAtTop} offset={{ opened: insets.bottom }}>
             <ToastView key={toastCount} toast={toast} onDismiss={dismissToast} />
           </KeyboardStickyView>
         </View>

@@ -1,0 +1,61 @@
+import { projectSchema } from '../../src/domain/model/project';
+import { findInvariantViolation } from '../../src/domain/projects/invariants';
+import { getSchedule } from '../../src/domain/schedule/getSchedule';
+import { listScheduleNotifications } from '../../src/notifications/scheduleNotifications';
+import { loadProjects } from '../../src/persistence/loadDocuments';
+import { readAttachments } from '../storage/support';
+
+const MAX_PENDING_COUNT = 50;
+
+const compareIds = (first, second) => (first.id < second.id ? -1 : 1);
+
+/** No cycle, dangling id, duplicate record, negative hours or started step with an open predecessor. */
+function expectValidDocument(project) {
+  expect(findInvariantViolation(project)).toBeNull();
+  expect(projectSchema.safeParse(project).error).toBeUndefined();
+}
+
+function expectPlausibleSchedule(project, now: number) {
+  const { steps, expectedFinish, isComplete } = getSchedule(project, now);
+  expect(
+    steps.filter((entry) => !(entry.spentHours >= 0 && entry.plannedEnd >= entry.plannedStart)),
+  ).toEqual([]);
+  if (steps.length > 0 && !isComplete) expect(expectedFinish).toBeGreaterThanOrEqual(now);
+}
+
+function expectPendingNotifications({ services, store }, now: number) {
+  const { projects, settings } = store.getState();
+  const expectedNotifications = projects.items
+    // The copy bypasses the caches that the incremental reconciliation filled.
+    .flatMap((project) =>
+      settings.notifySchedule ? listScheduleNotifications({ ...project }, now) : [],
+    )
+    .filter(({ triggerAt }) => triggerAt > now)
+    .sort((first, second) => first.triggerAt - second.triggerAt || compareIds(first, second))
+    .slice(0, MAX_PENDING_COUNT);
+  expect(services.notifications.getPendingNotifications().sort(compareIds)).toEqual(
+    expectedNotifications.sort(compareIds),
+  );
+}
+
+function expectStoredState({ services, store }) {
+  const projects = [...store.getState().projects.items].sort(compareIds);
+  expect(loadProjects(services.storage).projects.sort(compareIds)).toEqual(projects);
+  const recordedPaths = projects.flatMap(({ files }) =>
+    files.map(({ relativePath }) => relativePath),
+  );
+  expect(Object.keys(readAttachments(services)).sort()).toEqual(recordedPaths.sort());
+}
+
+const validatedProjects = new WeakSet();
+
+export function expectInvariants(app) {
+  const now = app.services.clock.getNow();
+  for (const project of app.store.getState().projects.items) {
+    if (!validatedProjects.has(project)) expectValidDocument(project);
+    validatedProjects.add(project);
+    expectPlausibleSchedule(project, now);
+  }
+  expectPendingNotifications(app, now);
+  expectStoredState(app);
+}

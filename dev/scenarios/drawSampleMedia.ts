@@ -1,6 +1,7 @@
 const WIDTH = 1200;
 const HEIGHT = 900;
-const VIDEO_FRAME_COUNT = 20;
+const VIDEO_CHUNK_COUNT = 10;
+const VIDEO_CHUNK_DURATION_MS = 100;
 const VIDEO_FRAME_INTERVAL_MS = 50;
 
 /** A sky of `hue`, a sun at `sunHeight` (0 to 1) and four ridges. */
@@ -40,18 +41,21 @@ export function drawPhoto(hue: number): Promise<Blob> {
   return new Promise((resolve) => canvas.toBlob((blob) => resolve(blob as Blob), 'image/jpeg'));
 }
 
-/** Records a sunset, which takes as long as the video lasts: one second. */
+/** Records a sunset in real time. It counts encoded chunks, since a busy browser drops frames. */
 export async function drawVideo(hue: number): Promise<Blob> {
   const canvas = createCanvas();
   drawLandscape(canvas, hue, 0.75);
+  const chunks: Blob[] = [];
   const recorder = new MediaRecorder(canvas.captureStream(), { mimeType: 'video/webm' });
-  recorder.start();
-  for (let frame = 0; frame < VIDEO_FRAME_COUNT; frame += 1) {
-    drawLandscape(canvas, hue, 0.75 - frame * 0.01);
+  recorder.ondataavailable = ({ data }) => chunks.push(data);
+  recorder.start(VIDEO_CHUNK_DURATION_MS);
+  while (chunks.length < VIDEO_CHUNK_COUNT) {
+    drawLandscape(canvas, hue, 0.75 - chunks.length * 0.02);
     await new Promise((resolve) => setTimeout(resolve, VIDEO_FRAME_INTERVAL_MS));
   }
-  return new Promise((resolve) => {
-    recorder.ondataavailable = ({ data }) => resolve(data);
+  await new Promise((resolve) => {
+    recorder.onstop = resolve;
     recorder.stop();
   });
+  return new Blob(chunks, { type: 'video/webm' });
 }

@@ -40,7 +40,8 @@ async function createTypicalFiles(): Promise<SampleFile[]> {
 
 async function createManyFiles(): Promise<SampleFile[]> {
   const photos = await Promise.all([20, 150, 205, 265, 330].map(drawPhoto));
-  const longName = `촬영 현장 스케치와 최종 검토 메모 🎬 ${'with a very long name '.repeat(4)}`;
+  const longName =
+    `촬영 현장 스케치와 최종 검토 메모 🎬 ${'with a very long name '.repeat(4)}`.trim();
   return [
     { name: `${longName}.txt`, content: createTextBlob('메모') },
     ...Array.from({ length: 120 }, () => photos)

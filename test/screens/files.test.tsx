@@ -182,7 +182,7 @@ describe('viewing', () => {
 
     fireEvent(screen.getByTestId('video-playback'), 'error');
 
-    expect(screen.getByText(/can’t be played here/)).toBeOnTheScreen();
+    expect(screen.getByText('Can’t play this video')).toBeOnTheScreen();
   });
 
   test('a document opens in the system viewer', async () => {

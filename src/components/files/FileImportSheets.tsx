@@ -53,7 +53,7 @@ function CameraDeniedSheet({ fileImport }: { fileImport: FileImport }) {
   return (
     <Sheet
       title="Camera access is off"
-      message="To take photos and videos here, allow the camera in your phone’s settings. Your library works without it."
+      message="To take photos and videos here, allow the camera in your phone’s settings. You can still pick from your library."
       onClose={closeSheet}
     >
       <View style={styles.buttons}>

@@ -7,12 +7,14 @@ import { useServices } from '../../components/hooks/useServices';
 import type { FileItem } from '../../domain/model/project';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
+import { DARK_THEME } from '../../ui/theme';
 import { ZoomablePhoto } from './ZoomablePhoto';
 
-const UNDECODABLE_MESSAGES = {
-  photo: 'This photo can’t be shown here. Another app may open it.',
-  video: 'This video can’t be played here. Another app may open it.',
-  document: undefined,
+/** For a file that the app does not display itself. */
+const EXTERNAL_FILE_TITLES = {
+  photo: 'Can’t show this photo',
+  video: 'Can’t play this video',
+  document: 'Document',
 };
 
 interface FileContentProps {
@@ -40,13 +42,13 @@ export function FileContent({ file, storedFile, onOpen }: FileContentProps) {
         <EmptyState
           icon={FileX}
           title="This file is missing"
-          message="It isn’t on this phone. A phone backup may have left it out. Restore one of this app’s backups, or delete this entry and add the file again."
+          message="A phone backup may have left it out. Restore a backup made in Settings, or add the file again."
         />
       ) : (
         <EmptyState
           icon={FILE_ICONS[file.kind]}
-          title={file.name}
-          message={UNDECODABLE_MESSAGES[file.kind]}
+          title={EXTERNAL_FILE_TITLES[file.kind]}
+          message="Open it in your phone’s viewer, or share it with another app."
         >
           <Button label="Open" icon={ExternalLink} onPress={onOpen} style={styles.openButton} />
         </EmptyState>
@@ -56,7 +58,8 @@ export function FileContent({ file, storedFile, onOpen }: FileContentProps) {
 }
 
 const styles = StyleSheet.create({
-  player: { flex: 1 },
+  // The system's playback controls are white in both themes.
+  player: { flex: 1, backgroundColor: DARK_THEME.colors.background },
   scrollContent: { flexGrow: 1 },
   openButton: { alignSelf: 'center', minWidth: 180 },
 });

@@ -1,19 +1,21 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useProjectUpdate } from '../../components/hooks/useProjectUpdate';
 import { useNow } from '../../components/hooks/useSchedule';
 import { useTimeFormatter } from '../../components/hooks/useTimeFormatter';
-import { groupFilesByStep, PROJECT_GROUP_TITLE } from '../../domain/files/fileGroups';
+import { PROJECT_GROUP_TITLE } from '../../domain/files/fileGroups';
 import { setFileStep } from '../../domain/files/projectFiles';
 import { formatBytes } from '../../domain/format/quantities';
 import { findStep } from '../../domain/model/lookups';
 import type { FileItem, Project } from '../../domain/model/project';
 import { Chip } from '../../ui/Chip';
+import type { IconGlyph } from '../../ui/Icon';
 import { IconButton } from '../../ui/IconButton';
 import { PickerSheet } from '../../ui/sheet/PickerSheet';
 import { Text } from '../../ui/Text';
+import { SPACE } from '../../ui/theme';
 
 /** No step has an empty id. */
 const PROJECT_OPTION_KEY = '';
@@ -21,38 +23,37 @@ const PROJECT_OPTION_KEY = '';
 interface FileFooterProps {
   project: Project;
   file: FileItem;
+  previousFile: FileItem | undefined;
+  nextFile: FileItem | undefined;
   onShowFile: (fileId: string) => void;
 }
 
-/** The file's step and details, between buttons that page through the gallery. */
-export function FileFooter({ project, file, onShowFile }: FileFooterProps) {
+/** The file's details, and its step between the buttons that page through the gallery. */
+export function FileFooter({ project, file, previousFile, nextFile, onShowFile }: FileFooterProps) {
   const { formatDateTime } = useTimeFormatter();
   const now = useNow();
-  const orderedFiles = useMemo(
-    () => groupFilesByStep(project).flatMap((group) => group.files),
-    [project],
-  );
-  const index = orderedFiles.indexOf(file);
 
-  function renderPageButton(label: string, icon: typeof ChevronLeft, target?: FileItem) {
-    if (orderedFiles.length === 1) return null;
+  function renderPageButton(label: string, icon: IconGlyph, target: FileItem | undefined) {
+    if (!previousFile && !nextFile) return null;
     const showTarget = () => target && onShowFile(target.id);
     return <IconButton icon={icon} label={label} isDisabled={!target} onPress={showTarget} />;
   }
 
   return (
     <View>
+      <Text variant="subheadStrong" isCentered numberOfLines={3}>
+        {file.name}
+      </Text>
+      <Text variant="caption" color="textSecondary" isCentered>
+        {formatDateTime(file.createdAt, now)} · {formatBytes(file.sizeBytes)}
+      </Text>
       <View style={styles.row}>
-        {renderPageButton('Previous file', ChevronLeft, orderedFiles[index - 1])}
-        <View style={styles.center}>
+        {renderPageButton('Previous file', ChevronLeft, previousFile)}
+        <View style={styles.chip}>
           <FileStepChip project={project} file={file} />
         </View>
-        {renderPageButton('Next file', ChevronRight, orderedFiles[index + 1])}
+        {renderPageButton('Next file', ChevronRight, nextFile)}
       </View>
-      <Text variant="caption" color="textSecondary" isCentered>
-        {index + 1} of {orderedFiles.length} · {formatDateTime(file.createdAt, now)} ·{' '}
-        {formatBytes(file.sizeBytes)}
-      </Text>
     </View>
   );
 }
@@ -92,6 +93,6 @@ function FileStepChip({ project, file }: Pick<FileFooterProps, 'project' | 'file
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center' },
-  center: { flex: 1, alignItems: 'center' },
+  row: { flexDirection: 'row', alignItems: 'center', paddingTop: SPACE.xs },
+  chip: { flexShrink: 1, marginHorizontal: 'auto' },
 });

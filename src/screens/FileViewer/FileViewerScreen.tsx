@@ -1,11 +1,12 @@
 import FileX from 'lucide-react-native/icons/file-x';
 import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { useStoredFile } from '../../components/files/useStoredFile';
 import type { ScreenProps } from '../../components/navigation/routes';
 import { withProject, type ProjectScreenProps } from '../../components/navigation/withProject';
+import { groupFilesByStep } from '../../domain/files/fileGroups';
 import { findFileItem } from '../../domain/files/projectFiles';
 import type { FileItem } from '../../domain/model/project';
 import type { Result } from '../../domain/result';
@@ -44,6 +45,11 @@ function FileViewer({
   const storedFile = useStoredFile(file);
   const [isSharing, setIsSharing] = useState(false);
   const isMissing = storedFile.status === 'missing';
+  const orderedFiles = useMemo(
+    () => groupFilesByStep(project).flatMap((group) => group.files),
+    [project],
+  );
+  const index = orderedFiles.indexOf(file);
 
   function reportFailure(result: Result<unknown>) {
     if (!result.ok) showToast({ message: result.error, tone: 'error' });
@@ -75,11 +81,13 @@ function FileViewer({
         <FileFooter
           project={project}
           file={file}
+          previousFile={orderedFiles[index - 1]}
+          nextFile={orderedFiles[index + 1]}
           onShowFile={(fileId) => navigation.setParams({ fileId })}
         />
       }
     >
-      <Header title={file.name}>
+      <Header title={`${index + 1} of ${orderedFiles.length}`}>
         {isSharing ? (
           <ActivityIndicator aria-label="Preparing to share" color={colors.accent} />
         ) : (

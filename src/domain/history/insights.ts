@@ -3,6 +3,7 @@ import type { Project } from '../model/project';
 import { getSchedule } from '../schedule/getSchedule';
 import { getMedian, getSum } from '../statistics';
 import { HOUR_MS, type Instant } from '../time';
+import { getUsualHours } from './pastRuns';
 import { getRecordedProjects } from './recordSummary';
 import { getStepOutcomes, type StepOutcome } from './stepOutcomes';
 
@@ -51,7 +52,7 @@ export function listProcesses(projects: readonly Project[]) {
 
 function summarizeStep(outcomes: readonly [StepOutcome, ...StepOutcome[]]): StepInsight {
   const estHours = getMedian(outcomes.map((outcome) => outcome.estHours));
-  const actualHours = getMedian(outcomes.map((outcome) => outcome.actualHours));
+  const actualHours = getUsualHours(outcomes.map((outcome) => outcome.actualHours));
   return {
     lineageId: outcomes[0].lineageId,
     title: outcomes[0].stepTitle,
@@ -90,7 +91,10 @@ export function getProcessInsights(runs: readonly Project[], now: Instant): Proc
   return {
     runCount: runs.length,
     runDurations: runs.flatMap((run) => findRunDuration(run, now) ?? []).reverse(),
-    overrunningSteps: getTopSteps(steps, 'overrunHours'),
+    overrunningSteps: getTopSteps(
+      steps.filter(({ lateCount }) => lateCount > 0),
+      'overrunHours',
+    ),
     queuedSteps: getTopSteps(steps, 'queueHours'),
     queueHoursPerRun: getMedian(
       runs.map((run) => getSum(getStepOutcomes(run).map(({ queueHours }) => queueHours))),

@@ -24,7 +24,7 @@ export interface PastReason {
 export interface PastStepStatistics {
   /** The runs in which the step's duration was measured. */
   runCount: number;
-  /** Rounded to 5 minutes above one hour. Null when `runCount` is 0. */
+  /** Null when `runCount` is 0. */
   medianActualHours: number | null;
   /** `medianActualHours` within the limits of an estimate. */
   suggestedEstHours: number | null;
@@ -61,7 +61,9 @@ const getRunReasons = memoizeByIdentity((run: Project) =>
   run.runRecords.flatMap((record) => getRecordReasons(record, run.name)),
 );
 
-function roundMedianHours(hours: number): number {
+/** The median, rounded to 5 minutes above one hour. */
+export function getUsualHours(actualHours: readonly number[]): number {
+  const hours = getMedian(actualHours);
   const incrementMinutes = hours > 1 ? 5 : 1;
   return (Math.round((hours * 60) / incrementMinutes) * incrementMinutes) / 60;
 }
@@ -70,7 +72,7 @@ function summarizeStep(actualHours: readonly number[], reasons: PastReason[]): P
   if (actualHours.length === 0) {
     return { runCount: 0, medianActualHours: null, suggestedEstHours: null, reasons };
   }
-  const medianActualHours = roundMedianHours(getMedian(actualHours));
+  const medianActualHours = getUsualHours(actualHours);
   const suggestedEstHours = Math.min(Math.max(medianActualHours, MIN_EST_HOURS), MAX_EST_HOURS);
   return { runCount: actualHours.length, medianActualHours, suggestedEstHours, reasons };
 }

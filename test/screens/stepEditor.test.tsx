@@ -80,6 +80,15 @@ describe('a new step', () => {
     expect(screen.getByRole('button', { name: 'After' })).toHaveTextContent(/Publish/);
   });
 
+  test('lists its predecessor first on a long map', async () => {
+    const steps = Array.from({ length: 12 }, (_, index) => buildStep({ id: `s${index}` }));
+    await openNewStep(buildProject({ steps }));
+
+    await tapControl('After');
+
+    expect(screen.getAllByRole('checkbox')[0]).toHaveTextContent(/S11/);
+  });
+
   test('can follow several steps', async () => {
     const { readProject } = await openNewStep();
     typeText('Title', 'Review');

@@ -18,6 +18,11 @@ export function getCalendarPreset(calendar: WorkCalendar | null): CalendarPreset
   return isOfficeHours ? 'officeHours' : 'custom';
 }
 
+/** A date for showing a bare weekday (0 is Sunday) or time. Its week has no daylight saving change. */
+export function getReferenceDay(weekday = 0): Instant {
+  return new Date(2025, 0, 12 + weekday, 12).getTime();
+}
+
 /** Noon of the `YYYY-MM-DD` date on the device's clock, which no daylight saving change skips. */
 export function parseDayOff(dayOff: string): Instant {
   return parseISO(`${dayOff}T12:00`).getTime();

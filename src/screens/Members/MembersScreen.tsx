@@ -59,9 +59,7 @@ export const MembersScreen = withProject<ScreenProps<'Members'>>(function Member
               />
             </RowGroupItem>
           )}
-          ListFooterComponent={
-            <SectionFooter>Members are names on this phone. Nobody needs an account.</SectionFooter>
-          }
+          ListFooterComponent={<SectionFooter>Members don’t need an account.</SectionFooter>}
         />
       )}
       {addMemberSheet}

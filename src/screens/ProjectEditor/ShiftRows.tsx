@@ -1,23 +1,15 @@
 import { StyleSheet, View } from 'react-native';
 import { DateTimeRow } from '../../components/DateTimeRow';
-import { useTimeFormatter } from '../../components/hooks/useTimeFormatter';
 import { getWorkingDayHours } from '../../domain/calendar/shifts';
 import { formatDuration } from '../../domain/format/quantities';
 import type { WorkCalendar } from '../../domain/model/project';
+import { getReferenceDay } from '../../domain/projects/calendarInput';
 import { getMinuteOfDay, setMinuteOfDay } from '../../domain/timeOfDay';
-import { toggleItem } from '../../domain/toggleItem';
 import { Separator } from '../../ui/Card';
-import { Chip, ChipGroup } from '../../ui/Chip';
 import { FieldError } from '../../ui/Field';
 import { Text } from '../../ui/Text';
 import { SPACE } from '../../ui/theme';
-
-const WEEKDAYS_FROM_MONDAY = [1, 2, 3, 4, 5, 6, 0];
-
-/** The pickers need a date. This week starts on Sunday the 12th and has no daylight saving change. */
-function getReferenceDay(weekday = 0): number {
-  return new Date(2025, 0, 12 + weekday, 12).getTime();
-}
+import { WeekdayToggles } from './WeekdayToggles';
 
 function describeShift(calendar: WorkCalendar): string {
   const length = formatDuration(getWorkingDayHours(calendar));
@@ -34,8 +26,6 @@ interface ShiftRowsProps {
 }
 
 export function ShiftRows({ calendar, error, onChange }: ShiftRowsProps) {
-  const { formatWithOptions } = useTimeFormatter();
-
   function renderTimeRow(label: string, field: 'startMinute' | 'endMinute') {
     return (
       <DateTimeRow
@@ -50,19 +40,10 @@ export function ShiftRows({ calendar, error, onChange }: ShiftRowsProps) {
   return (
     <>
       <View style={styles.weekdays}>
-        <ChipGroup>
-          {WEEKDAYS_FROM_MONDAY.map((weekday) => (
-            <Chip
-              key={weekday}
-              role="checkbox"
-              label={formatWithOptions(getReferenceDay(weekday), { weekday: 'short' })}
-              isSelected={calendar.weekdays.includes(weekday)}
-              onPress={() =>
-                onChange({ ...calendar, weekdays: toggleItem(calendar.weekdays, weekday) })
-              }
-            />
-          ))}
-        </ChipGroup>
+        <WeekdayToggles
+          weekdays={calendar.weekdays}
+          onChange={(weekdays) => onChange({ ...calendar, weekdays })}
+        />
         {error ? <FieldError message={error} /> : null}
       </View>
       <Separator />
@@ -77,6 +58,6 @@ export function ShiftRows({ calendar, error, onChange }: ShiftRowsProps) {
 }
 
 const styles = StyleSheet.create({
-  weekdays: { gap: SPACE.xs, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.sm },
+  weekdays: { gap: SPACE.sm, padding: SPACE.md },
   summary: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.md },
 });

@@ -24,7 +24,7 @@ export function SourceField({ source, onChange }: SourceFieldProps) {
 
   const hint =
     source &&
-    `Copies ${formatCount(source.steps.length, 'step')} and ${formatCount(source.members.length, 'member')}, and learns from its past runs.`;
+    `Copies ${formatCount(source.steps.length, 'step')} and ${formatCount(source.members.length, 'member')}.`;
   return (
     <Field hint={hint}>
       <RowGroup>

@@ -35,12 +35,12 @@ export function AssigneeField({ project, assigneeId, onChange }: AssigneeFieldPr
             onSelect={selectMember}
           />
         ) : (
-          [...members, undefined].map((member) => (
+          [undefined, ...members].map((member) => (
             <Chip
               key={member?.id ?? ''}
               role="radio"
               label={member?.name ?? UNASSIGNED_LABEL}
-              leading={<MemberAvatar member={member} size="small" />}
+              leading={member && <MemberAvatar member={member} size="small" />}
               isSelected={member === assignee}
               onPress={() => selectMember(member)}
             />

@@ -1,13 +1,16 @@
 import { useMemo, useState } from 'react';
 import { useNow } from '../../components/hooks/useSchedule';
 import { StepAvatar } from '../../components/MemberAvatar';
-import { toggleItem } from '../../domain/toggleItem';
 import { formatDuration, formatNameList } from '../../domain/format/quantities';
 import { getAssigneeLabel } from '../../domain/format/stepLabels';
 import type { Project, Step } from '../../domain/model/project';
-import { getPredecessorOptions } from '../../domain/steps/stepInput';
+import { getPredecessorOptions, type PredecessorOption } from '../../domain/steps/stepInput';
+import { toggleItem } from '../../domain/toggleItem';
 import { ListRow } from '../../ui/ListRow';
 import { PickerSheet } from '../../ui/sheet/PickerSheet';
+
+/** A longer list scrolls, so it shows the chosen steps first. */
+const MAX_MAP_ORDER_OPTION_COUNT = 8;
 
 interface PredecessorsRowProps {
   project: Project;
@@ -19,27 +22,36 @@ interface PredecessorsRowProps {
 
 export function PredecessorsRow({ project, step, predecessorIds, onChange }: PredecessorsRowProps) {
   const now = useNow();
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  // Ordered once on opening, so that no row moves under the finger.
+  const [pickerOptions, setPickerOptions] = useState<PredecessorOption[]>();
   const options = useMemo(() => getPredecessorOptions(project, step, now), [project, step, now]);
-  const selectedLabels = options
-    .filter((option) => predecessorIds.includes(option.step.id))
-    .map(({ label }) => label);
+  const isSelected = (option: PredecessorOption) => predecessorIds.includes(option.step.id);
+  const selectedOptions = options.filter(isSelected);
+  const selectedLabels = selectedOptions.map(({ label }) => label);
   const hasOptions = options.length > 0;
+
+  function openPicker() {
+    setPickerOptions(
+      options.length > MAX_MAP_ORDER_OPTION_COUNT
+        ? [...selectedOptions, ...options.filter((option) => !isSelected(option))]
+        : options,
+    );
+  }
 
   return (
     <>
       <ListRow
         title="After"
-        value={formatNameList(selectedLabels) || 'Project start'}
+        value={formatNameList(selectedLabels, 2) || 'Project start'}
         hasChevron={hasOptions}
-        onPress={hasOptions ? () => setIsPickerOpen(true) : undefined}
+        onPress={hasOptions ? openPicker : undefined}
       />
-      {isPickerOpen && (
+      {pickerOptions && (
         <PickerSheet
           title="Comes after"
-          message="This step is ready once all the chosen steps are done."
+          message="It can start once the chosen steps are done."
           allowsMultiple
-          options={options.map(({ step: candidate, label, disabledReason }) => ({
+          options={pickerOptions.map(({ step: candidate, label, disabledReason }) => ({
             key: candidate.id,
             title: label,
             subtitle:
@@ -51,7 +63,7 @@ export function PredecessorsRow({ project, step, predecessorIds, onChange }: Pre
           }))}
           selectedKeys={predecessorIds}
           onSelect={(stepId) => onChange(toggleItem(predecessorIds, stepId))}
-          onClose={() => setIsPickerOpen(false)}
+          onClose={() => setPickerOptions(undefined)}
         />
       )}
     </>

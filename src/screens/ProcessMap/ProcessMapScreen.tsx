@@ -4,7 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Workflow from 'lucide-react-native/icons/workflow';
 import { useCallback, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { withProject, type ProjectScreenProps } from '../../components/navigation/withProject';
 import { hasWorkBegun } from '../../domain/model/lookups';
 import { Button } from '../../ui/Button';
@@ -19,6 +19,9 @@ import { FlowView } from './flow/FlowView';
 import { StepsView } from './steps/StepsView';
 import { TimelineView } from './timeline/TimelineView';
 
+/** Below this width, the icons would push the two main buttons onto separate lines. */
+const MIN_WIDTH_FOR_BUTTON_ICONS = 360;
+
 const VIEW_OPTIONS = [
   { value: 'steps', label: 'Steps' },
   { value: 'flow', label: 'Flow' },
@@ -27,6 +30,7 @@ const VIEW_OPTIONS = [
 
 function ProcessMap({ project, navigation }: ProjectScreenProps<'ProcessMap'>) {
   const [view, setView] = useState<(typeof VIEW_OPTIONS)[number]['value']>('steps');
+  const hasRoomForIcons = useWindowDimensions().width >= MIN_WIDTH_FOR_BUTTON_ICONS;
   const projectId = project.id;
   const isUnderWay = hasWorkBegun(project);
 
@@ -44,13 +48,13 @@ function ProcessMap({ project, navigation }: ProjectScreenProps<'ProcessMap'>) {
     <ButtonRow>
       <Button
         label="Draft with AI"
-        icon={Sparkles}
+        icon={hasRoomForIcons ? Sparkles : undefined}
         variant="secondary"
         onPress={() => navigation.navigate('AiChat', { projectId })}
       />
       <Button
         label="Add step"
-        icon={Plus}
+        icon={hasRoomForIcons ? Plus : undefined}
         onPress={() => navigation.navigate('StepEditor', { projectId })}
       />
     </ButtonRow>

@@ -19,8 +19,18 @@ const transformOptions = {
   transformIgnorePatterns: [`node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')})/)`],
 };
 
-// Tests that render or call a native library run once for each platform.
-const PLATFORM_TESTS = ['<rootDir>/**/*.test.tsx', '<rootDir>/src/adapters/device/**/*.test.ts'];
+const ADAPTER_TESTS = '<rootDir>/src/adapters/device/**/*.test.{ts,tsx}';
+
+// Outside the adapters, only touch sizes and the back button depend on the platform. Loading the
+// whole app takes seconds a file, so Android repeats the main flow and not every screen test.
+const TESTS_BY_PLATFORM = {
+  ios: [ADAPTER_TESTS, '<rootDir>/**/*.test.tsx', '!**/*.android.test.tsx'],
+  android: [
+    ADAPTER_TESTS,
+    '<rootDir>/test/screens/board.test.tsx',
+    '<rootDir>/**/*.android.test.tsx',
+  ],
+};
 
 function createPlatformProject(platform) {
   return {
@@ -29,7 +39,7 @@ function createPlatformProject(platform) {
     preset: '@react-native/jest-preset',
     haste: { defaultPlatform: platform, platforms: ['android', 'ios', 'native'] },
     resolver: 'react-native-reanimated/jest/resolver',
-    testMatch: PLATFORM_TESTS,
+    testMatch: TESTS_BY_PLATFORM[platform],
     setupFilesAfterEnv: ['<rootDir>/test/support/setUpPlatform.js'],
   };
 }

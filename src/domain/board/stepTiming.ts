@@ -27,7 +27,7 @@ export function describeTiming(
     case 'done':
       return `took ${formatDuration(spentHours)}`;
     case 'in_progress':
-      if (step.kind === 'delay') return `ends ${formatter.formatInlineDateTime(plannedEnd, now)}`;
+      if (step.kind === 'delay') return `${formatElapsedTime((plannedEnd - now) / HOUR_MS)} left`;
       return isLate ? formatDuration(spentHours) : `${formatDuration(spentHours)} of ${estimate}`;
     case 'ready':
       if (isRecentHandoff(entry, now)) return `${estimate} · just handed over`;

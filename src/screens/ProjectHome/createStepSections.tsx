@@ -48,8 +48,7 @@ function renderNote(text: string) {
 }
 
 function renderIdleRow({ project, member }: BoardState) {
-  if (!hasWorkBegun(project))
-    return <PlaceholderRow icon={Play} message="Not started yet. Tap Start when work begins." />;
+  if (!hasWorkBegun(project)) return <PlaceholderRow icon={Play} message="Not started yet" />;
   return (
     <PlaceholderRow
       icon={Coffee}

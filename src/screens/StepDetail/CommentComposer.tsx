@@ -82,5 +82,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: SPACE.sm,
   },
-  input: { minHeight: 52, maxHeight: 200 },
+  input: { minHeight: 52, maxHeight: 200, paddingTop: 14 },
 });

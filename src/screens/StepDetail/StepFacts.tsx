@@ -3,7 +3,11 @@ import type { ReactNode } from 'react';
 import { useTimeFormatter } from '../../components/hooks/useTimeFormatter';
 import { StepAvatar } from '../../components/MemberAvatar';
 import { useAppNavigation } from '../../components/navigation/routes';
-import { formatDuration, formatDurationDifference } from '../../domain/format/quantities';
+import {
+  formatDuration,
+  formatDurationDifference,
+  formatElapsedTime,
+} from '../../domain/format/quantities';
 import { getAssigneeLabel } from '../../domain/format/stepLabels';
 import { findSteps } from '../../domain/model/lookups';
 import type { Project, Step } from '../../domain/model/project';
@@ -23,12 +27,23 @@ interface StepFactsProps {
   entry: ScheduledStep;
 }
 
+/** A delay step runs in elapsed time, so a long one reads in days. */
+function getHoursFormat(step: Step) {
+  return step.kind === 'delay' ? formatElapsedTime : formatDuration;
+}
+
 function describeDuration({ step, status, spentHours }: ScheduledStep): string {
-  const estimate = formatDuration(step.estHours);
-  if (status === 'in_progress') return `${formatDuration(spentHours)} of ${estimate}`;
+  const formatHours = getHoursFormat(step);
+  const estimate = formatHours(step.estHours);
+  if (status === 'in_progress') return `${formatHours(spentHours)} of ${estimate}`;
   if (status !== 'done') return estimate;
   const difference = formatDurationDifference(spentHours - step.estHours);
-  return `${formatDuration(spentHours)} (${difference === '0m' ? 'as planned' : difference})`;
+  return `${formatHours(spentHours)} (${difference === '0m' ? 'as planned' : difference})`;
+}
+
+/** A range that names two days goes on two lines, so that it never wraps inside a date. */
+function breakLongRange(range: string): string {
+  return range.replace(/ – (?=.*,)/, ' –\n');
 }
 
 const DURATION_LABELS = {
@@ -51,7 +66,9 @@ export function StepFacts({ project, schedule, entry }: StepFactsProps) {
         <AvatarValue project={project} step={step} text={getAssigneeLabel(project, step)} />
       </Fact>
       <Fact label={status === 'done' ? 'Actual' : 'Planned'}>
-        <Text style={styles.text}>{formatRange(plannedStart, plannedEnd, schedule.now)}</Text>
+        <Text style={styles.text}>
+          {breakLongRange(formatRange(plannedStart, plannedEnd, schedule.now))}
+        </Text>
       </Fact>
       <Fact label={DURATION_LABELS[status]}>
         <Text isTabular style={styles.text}>
@@ -65,7 +82,7 @@ export function StepFacts({ project, schedule, entry }: StepFactsProps) {
       {slackHours !== undefined && (
         <Text variant="subhead" color="textSecondary" style={styles.slack}>
           {slackHours > 0
-            ? `Can slip ${formatDuration(slackHours)} without moving the finish`
+            ? `Can slip ${getHoursFormat(step)(slackHours)} without moving the finish`
             : 'Any delay here moves the finish'}
         </Text>
       )}

@@ -52,12 +52,13 @@ function AiChat({ project, navigation }: ProjectScreenProps<'AiChat'>) {
         <MissingKeyScreen onOpenSettings={openSettings} />
       ) : (
         <Screen footer={footer}>
-          {isThreadEmpty ? (
+          {isThreadEmpty && !composer.error && (
             <ExamplePrompts
               lastStepTitle={project.steps.at(-1)?.title}
               onChoose={messageText === '' ? composer.setText : undefined}
             />
-          ) : (
+          )}
+          {!isThreadEmpty && (
             <ChatThread project={project} pendingText={composer.isSending ? messageText : null} />
           )}
         </Screen>

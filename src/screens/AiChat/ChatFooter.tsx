@@ -20,7 +20,7 @@ import type { ChatComposer } from './useChatComposer';
 const CONTROL_HEIGHT = 48;
 /** Fractions of the window height, beyond which each part scrolls. */
 const MAX_INPUT_HEIGHT_RATIO = 0.18;
-const MAX_ERROR_HEIGHT_RATIO = 0.4;
+const MAX_ERROR_HEIGHT_RATIO = 0.5;
 
 interface ChatFooterProps {
   composer: ChatComposer;
@@ -65,7 +65,7 @@ export function ChatFooter({ composer, providerId, hasConsent, onOpenSettings }:
           <TextField
             label="Message"
             isLabelHidden
-            placeholder="Describe or change the work"
+            placeholder="Describe the work"
             multiline
             readOnly={isSending}
             value={isSending ? '' : text}

@@ -1,11 +1,13 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { memo, useEffect, useRef, useState } from 'react';
+import { memo, useEffect, useMemo, useRef, useState } from 'react';
 import { findLatestDraftId } from '../../domain/ai/chatThread';
 import type { ChatMessage, Project } from '../../domain/model/project';
 import { SCREEN_STYLES } from '../../ui/Screen';
 import { AssistantMessage } from './AssistantMessage';
-import { PendingExchange } from './PendingExchange';
+import { PendingReply } from './PendingReply';
 import { UserMessage } from './UserMessage';
+
+type ThreadRow = ChatMessage | { role: 'pendingUser'; text: string } | { role: 'pendingReply' };
 
 interface ChatThreadProps {
   project: Project;
@@ -13,39 +15,44 @@ interface ChatThreadProps {
   pendingText: string | null;
 }
 
+/** A pending exchange takes the indexes that it will have once stored, so its rows stay in place. */
+function createRows(messages: ChatMessage[], pendingText: string | null): ThreadRow[] {
+  if (pendingText === null) return messages;
+  return [...messages, { role: 'pendingUser', text: pendingText }, { role: 'pendingReply' }];
+}
+
 export const ChatThread = memo(function ChatThread({ project, pendingText }: ChatThreadProps) {
-  const listRef = useRef<FlashListRef<ChatMessage>>(null);
-  const messages = project.chatMessages;
-  const latestDraftId = findLatestDraftId(messages);
-  const lastIndex = messages.length - 1;
+  const listRef = useRef<FlashListRef<ThreadRow>>(null);
+  const rows = useMemo(
+    () => createRows(project.chatMessages, pendingText),
+    [project.chatMessages, pendingText],
+  );
+  const latestDraftId = findLatestDraftId(project.chatMessages);
+  const lastIndex = rows.length - 1;
+  const [isLoaded, setIsLoaded] = useState(false);
   const [initialScrollIndex] = useState(lastIndex);
 
-  // A reply is shown from its first line, since a draft can be taller than the screen.
+  // Scrolls to the first line of a reply, not to the end: a draft can be taller than the screen.
   useEffect(() => {
-    if (pendingText !== null) listRef.current?.scrollToEnd();
-    else if (lastIndex !== initialScrollIndex)
-      listRef.current?.scrollToIndex({ index: lastIndex, animated: true });
-  }, [pendingText, lastIndex, initialScrollIndex]);
+    if (isLoaded) listRef.current?.scrollToIndex({ index: lastIndex, animated: true });
+  }, [isLoaded, lastIndex, pendingText]);
+
+  function renderRow({ item: row }: { item: ThreadRow }) {
+    if (row.role === 'pendingReply') return <PendingReply />;
+    if (row.role !== 'assistant') return <UserMessage text={row.text} />;
+    return (
+      <AssistantMessage project={project} message={row} isLatestDraft={row.id === latestDraftId} />
+    );
+  }
 
   return (
     <FlashList
       ref={listRef}
-      data={messages}
-      keyExtractor={(message) => message.id}
-      getItemType={(message) => message.role}
-      renderItem={({ item: message }) =>
-        message.role === 'user' ? (
-          <UserMessage text={message.text} />
-        ) : (
-          <AssistantMessage
-            project={project}
-            message={message}
-            isLatestDraft={message.id === latestDraftId}
-          />
-        )
-      }
-      ListFooterComponent={pendingText === null ? null : <PendingExchange text={pendingText} />}
-      initialScrollIndex={initialScrollIndex > 0 ? initialScrollIndex : undefined}
+      data={rows}
+      getItemType={(row) => row.role}
+      renderItem={renderRow}
+      initialScrollIndex={initialScrollIndex}
+      onLoad={() => setIsLoaded(true)}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={SCREEN_STYLES.scrollContent}
     />

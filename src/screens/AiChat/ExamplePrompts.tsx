@@ -34,6 +34,7 @@ export function ExamplePrompts({ lastStepTitle, onChoose }: ExamplePromptsProps)
   const prompts = lastStepTitle ? listRevisionPrompts(lastStepTitle) : NEW_MAP_PROMPTS;
   return (
     <ScrollView
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[SCREEN_STYLES.scrollContent, styles.content]}
     >

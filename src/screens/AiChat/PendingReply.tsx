@@ -2,18 +2,14 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Text } from '../../ui/Text';
 import { SPACE, useTheme } from '../../ui/theme';
 import { useAnnouncement } from '../../ui/useAnnouncement';
-import { UserMessage } from './UserMessage';
 
-export function PendingExchange({ text }: { text: string }) {
+export function PendingReply() {
   const { colors } = useTheme();
   useAnnouncement('Sent. Waiting for the reply.');
   return (
-    <View>
-      <UserMessage text={text} />
-      <View style={styles.progress}>
-        <ActivityIndicator aria-hidden color={colors.accent} />
-        <Text color="textSecondary">Drafting…</Text>
-      </View>
+    <View style={styles.progress}>
+      <ActivityIndicator aria-hidden color={colors.accent} />
+      <Text color="textSecondary">Drafting…</Text>
     </View>
   );
 }

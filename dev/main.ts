@@ -3,6 +3,7 @@ import { createRoot } from 'react-dom/client';
 import { createApp } from '../src/app/createApp';
 import { applyTextScale } from './browser/applyTextScale';
 import { createPersistentServices, createScenarioServices } from './browser/createPreviewServices';
+import { preventHiddenScrolling } from './browser/preventHiddenScrolling';
 import './preview.css';
 import type { ScenarioFactories } from './scenarios/scenario';
 
@@ -35,5 +36,6 @@ async function createPreviewElement() {
   return createElement('ul', { style: { flex: 1, overflow: 'auto' } }, links);
 }
 
+preventHiddenScrolling();
 applyTextScale(Number(parameters.get('textScale') ?? 1));
 createRoot(document.getElementById('app') as HTMLElement).render(await createPreviewElement());

@@ -35,12 +35,16 @@ export function ListRow({
   onPress,
   ...accessibilityProps
 }: ListRowProps) {
+  // The subtitle of a disabled row gives the reason, so it stays legible.
+  const dimming = isDisabled && styles.dimmed;
   const content = (
     <>
-      {leading}
+      {leading ? <View style={dimming}>{leading}</View> : null}
       <View style={styles.texts}>
         <View style={styles.titles}>
-          <Text color={titleColor}>{title}</Text>
+          <Text color={titleColor} style={dimming}>
+            {title}
+          </Text>
           {subtitle ? (
             <Text variant="caption" color="textSecondary">
               {subtitle}
@@ -53,7 +57,7 @@ export function ListRow({
           </Text>
         ) : null}
       </View>
-      {trailing}
+      {trailing ? <View style={dimming}>{trailing}</View> : null}
       {hasChevron && <Icon glyph={ChevronRight} color="outline" size={18} />}
     </>
   );
@@ -64,7 +68,7 @@ export function ListRow({
       {...accessibilityProps}
       disabled={isDisabled}
       onPress={() => onPress()}
-      style={styles.row}
+      style={[styles.row, isDisabled && styles.opaque]}
     >
       {content}
     </Touchable>
@@ -90,4 +94,6 @@ const styles = StyleSheet.create({
   },
   titles: { flexShrink: 1, gap: 2 },
   value: { flexShrink: 1 },
+  dimmed: { opacity: 0.45 },
+  opaque: { opacity: 1 },
 });

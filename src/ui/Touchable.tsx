@@ -20,7 +20,7 @@ export function Touchable({ style, disabled, ...pressableProps }: TouchableProps
       role="button"
       disabled={disabled}
       {...pressableProps}
-      style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
+      style={({ pressed }) => [pressed && styles.pressed, disabled && styles.disabled, style]}
     />
   );
 }

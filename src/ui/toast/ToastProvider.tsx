@@ -7,6 +7,9 @@ import { ToastAnchorContext, type ToastAnchor } from './toastAnchor';
 import { ToastView } from './ToastView';
 import { ToastContext, type Toast } from './useToast';
 
+/** A notification banner arrives with the toast of a Finish, and must not cover its Undo. */
+const BANNER_CLEARANCE = 96;
+
 export function ToastProvider({ children }: { children: ReactNode }) {
   const insets = useSafeAreaInsets();
   const [{ toast, toastCount }, setState] = useState({
@@ -32,7 +35,7 @@ export function ToastProvider({ children }: { children: ReactNode }) {
   const isAtTop = anchors.some(({ value }) => value === 'top');
   const clearances = anchors.map(({ value }) => (value === 'top' ? 0 : value));
   const position = isAtTop
-    ? { top: insets.top + SPACE.sm }
+    ? { top: insets.top + BANNER_CLEARANCE }
     : { bottom: Math.max(insets.bottom, ...clearances) + SPACE.md };
 
   return (

@@ -18,6 +18,12 @@ async function submitInvalidStep(phone: PhonePage) {
   await phone.tapControl('Save');
 }
 
+async function submitLongNotes(phone: PhonePage) {
+  await phone.typeText('Notes', 'Bring the spare battery. '.repeat(90));
+  await phone.typeText('Title', 'Pack');
+  await phone.tapControl('Save');
+}
+
 async function addAnotherStep(phone: PhonePage) {
   await phone.typeText('Title', 'Add subtitles');
   await phone.tapControl('Save and add another');
@@ -73,6 +79,12 @@ const STEP_EDITOR_STATES: ScreenState[] = [
     scenario: 'not-started',
     taps: NEW_STEP_TAPS,
     prepare: submitInvalidStep,
+  },
+  {
+    name: 'step-editor-notes-error',
+    scenario: 'not-started',
+    taps: NEW_STEP_TAPS,
+    prepare: submitLongNotes,
   },
   {
     name: 'step-editor-another',

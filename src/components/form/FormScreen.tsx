@@ -15,6 +15,9 @@ import type { ScrollRequest } from './useForm';
 
 type ViewHandle = ComponentRef<typeof View>;
 
+/** Errors are at the bottom of a section. This far from the top, a keyboard does not cover them. */
+const SECTION_BOTTOM_OFFSET = 200;
+
 const ScrollRequestContext = createContext<
   (ScrollRequest & { scrollToView: (view: ViewHandle) => void }) | undefined
 >(undefined);
@@ -33,8 +36,8 @@ export function FormScreen({ scrollRequest, footer, children }: FormScreenProps)
   const contextValue = useMemo(() => {
     function scrollToView(view: ViewHandle) {
       if (!contentRef.current) return;
-      view.measureLayout(contentRef.current, (_x, y) =>
-        scrollRef.current?.scrollTo({ y: Math.max(y - SPACE.xxl * 2, 0) }),
+      view.measureLayout(contentRef.current, (_x, top, _width, height) =>
+        scrollRef.current?.scrollTo({ y: Math.max(top + height - SECTION_BOTTOM_OFFSET, 0) }),
       );
     }
     return scrollRequest && { ...scrollRequest, scrollToView };
@@ -49,7 +52,7 @@ export function FormScreen({ scrollRequest, footer, children }: FormScreenProps)
   );
 }
 
-/** Holds the controls and the error of the field `fieldName`. */
+/** Holds the controls of the field `fieldName`, followed by its error. */
 export function FormSection({ fieldName, children }: { fieldName: string; children: ReactNode }) {
   const scrollRequest = useContext(ScrollRequestContext);
   const viewRef = useRef<ViewHandle>(null);

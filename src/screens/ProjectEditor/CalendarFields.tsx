@@ -9,6 +9,7 @@ import {
 } from '../../domain/projects/calendarInput';
 import type { Instant } from '../../domain/time';
 import { RowGroup } from '../../ui/Card';
+import { Field } from '../../ui/Field';
 import { ListRow } from '../../ui/ListRow';
 import { Notice } from '../../ui/Notice';
 import { PickerSheet } from '../../ui/sheet/PickerSheet';
@@ -59,7 +60,7 @@ export function CalendarFields({ calendar, startAt, error, onChange }: CalendarF
   }
 
   return (
-    <>
+    <Field>
       <RowGroup>
         <ListRow
           title="Working hours"
@@ -94,6 +95,6 @@ export function CalendarFields({ calendar, startAt, error, onChange }: CalendarF
           onClose={() => setIsPickerOpen(false)}
         />
       )}
-    </>
+    </Field>
   );
 }

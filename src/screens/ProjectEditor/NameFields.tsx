@@ -16,7 +16,7 @@ export function NameFields({ form, isAutoFocused }: NameFieldsProps) {
       <FormSection fieldName="name">
         <TextField
           label="Name"
-          placeholder="What are you working on?"
+          placeholder="Name the project"
           autoFocus={isAutoFocused}
           returnKeyType="done"
           value={values.name}

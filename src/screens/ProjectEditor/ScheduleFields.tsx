@@ -33,14 +33,12 @@ export function ScheduleFields({ form }: { form: Form<ProjectInput> }) {
         </Field>
       </FormSection>
 
-      <FormSection fieldName="calendar">
-        <CalendarFields
-          calendar={values.calendar}
-          startAt={values.startAt}
-          error={errors.calendar}
-          onChange={(calendar) => updateValues({ calendar })}
-        />
-      </FormSection>
+      <CalendarFields
+        calendar={values.calendar}
+        startAt={values.startAt}
+        error={errors.calendar}
+        onChange={(calendar) => updateValues({ calendar })}
+      />
 
       <RowGroup>
         <SwitchRow

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { DateTimeRow } from '../../components/DateTimeRow';
+import { FormSection } from '../../components/form/FormScreen';
 import { getWorkingDayHours } from '../../domain/calendar/shifts';
 import { formatDuration } from '../../domain/format/quantities';
 import type { WorkCalendar } from '../../domain/model/project';
@@ -40,11 +41,13 @@ export function ShiftRows({ calendar, error, onChange }: ShiftRowsProps) {
   return (
     <>
       <View style={styles.weekdays}>
-        <WeekdayToggles
-          weekdays={calendar.weekdays}
-          onChange={(weekdays) => onChange({ ...calendar, weekdays })}
-        />
-        {error ? <FieldError message={error} /> : null}
+        <FormSection fieldName="calendar">
+          <WeekdayToggles
+            weekdays={calendar.weekdays}
+            onChange={(weekdays) => onChange({ ...calendar, weekdays })}
+          />
+          {error ? <FieldError message={error} /> : null}
+        </FormSection>
       </View>
       <Separator />
       {renderTimeRow('From', 'startMinute')}
@@ -58,6 +61,6 @@ export function ShiftRows({ calendar, error, onChange }: ShiftRowsProps) {
 }
 
 const styles = StyleSheet.create({
-  weekdays: { gap: SPACE.sm, padding: SPACE.md },
+  weekdays: { padding: SPACE.md },
   summary: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.md },
 });

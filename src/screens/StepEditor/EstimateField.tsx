@@ -1,3 +1,4 @@
+import { FormSection } from '../../components/form/FormScreen';
 import { formatDuration } from '../../domain/format/quantities';
 import type { Step } from '../../domain/model/project';
 import { parseDuration } from '../../domain/parseDuration';
@@ -17,7 +18,7 @@ export function EstimateField({ kind, text, error, onChange }: EstimateFieldProp
   const hours = parseDuration(text);
   const formattedText = hours.ok ? formatDuration(hours.value) : text;
   return (
-    <>
+    <FormSection fieldName="estHours">
       <TextField
         label="Estimate"
         placeholder="1.5, 90m or 1h 30m"
@@ -43,6 +44,6 @@ export function EstimateField({ kind, text, error, onChange }: EstimateFieldProp
           />
         ))}
       </ChipGroup>
-    </>
+    </FormSection>
   );
 }

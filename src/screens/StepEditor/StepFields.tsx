@@ -72,7 +72,7 @@ export function StepFields({ project, step, form, titleRef }: StepFieldsProps) {
         />
       )}
 
-      <FormSection fieldName="estHours">
+      <Field>
         {lockReasons.estHours ? (
           <LockedField label="Estimate" value={values.estHours} reason={lockReasons.estHours} />
         ) : (
@@ -93,7 +93,7 @@ export function StepFields({ project, step, form, titleRef }: StepFieldsProps) {
             onAdoptDuration={lockReasons.estHours ? undefined : adoptDuration}
           />
         )}
-      </FormSection>
+      </Field>
 
       <FormSection fieldName="predecessorIds">
         <Field error={errors.predecessorIds}>

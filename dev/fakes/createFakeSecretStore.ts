@@ -1,7 +1,7 @@
 import type { AiProviderId } from '../../src/domain/model/settings';
 import type { SecretStore } from '../../src/services/secretStore';
 
-export interface FakeSecretStore extends SecretStore {
+interface FakeSecretStore extends SecretStore {
   apiKeys: Map<AiProviderId, string>;
   /** While true, writes reject and reads find nothing, as with an inaccessible keychain. */
   isLocked: boolean;

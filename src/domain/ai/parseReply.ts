@@ -6,7 +6,7 @@ import { parseJson } from './parseJson';
 /** A step that the reply keeps unchanged has only an `id`. */
 export type ReplyStep = Partial<StepDraft>;
 
-export interface Reply {
+interface Reply {
   message: string;
   /** Empty when the model asks a question or proposes no change. */
   steps: ReplyStep[];

@@ -21,7 +21,7 @@ export function saveMapImage(baseName: string, pngBase64: string): AppThunk<Prom
   return async (dispatch, _getState, { fileSystem, permissions, sharing }) => {
     const status = await permissions.requestPermission('photoLibrary').catch(() => 'denied');
     if (status !== 'granted') {
-      return createFailure('Photos access is off, so the image wasn’t saved. You can share it.');
+      return createFailure('Photos access is off. Share the image instead.');
     }
     const written = await dispatch(writeTemporaryFile(describePngFile(baseName, pngBase64)));
     if (!written.ok) return written;

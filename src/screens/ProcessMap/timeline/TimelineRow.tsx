@@ -40,7 +40,7 @@ export function TimelineRow({ project, scheduledStep, axis, now, onOpenStep }: T
       <View style={styles.heading}>
         <StatusIcon status={status} isLate={isLate} size={18} />
         <View style={styles.texts}>
-          <Text variant="captionStrong" numberOfLines={2} maxFontSizeMultiplier={1.5}>
+          <Text variant="captionStrong" numberOfLines={3} maxFontSizeMultiplier={1.5}>
             {step.title}
           </Text>
           <Text

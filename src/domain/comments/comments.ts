@@ -6,7 +6,7 @@ import { createSuccess, type Result } from '../result';
 import { STEP_DELETED_FAILURE } from '../steps/stepPatches';
 import { validateRequiredText } from '../validation';
 
-export type CommentInput = Pick<Comment, 'stepId' | 'authorId' | 'text'>;
+type CommentInput = Pick<Comment, 'stepId' | 'authorId' | 'text'>;
 
 /** The new comment is the last of `project.comments`. */
 export function addComment(

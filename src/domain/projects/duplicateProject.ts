@@ -5,7 +5,7 @@ import { createProject, createStep } from '../model/factories';
 import type { Project } from '../model/project';
 import type { Instant } from '../time';
 
-export interface DuplicateOptions {
+interface DuplicateOptions {
   name: string;
   startAt: Instant;
   /** Replacement estimates, keyed by the ids of the source project's steps. */

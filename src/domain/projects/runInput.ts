@@ -14,7 +14,7 @@ import { validateProjectName } from './projectInput';
 import { suggestRunName } from './suggestRunName';
 
 /** The fields of the form that repeats a project. */
-export interface RunInput {
+interface RunInput {
   name: string;
   startAt: Instant;
   adoptsUsualDurations: boolean;

@@ -7,7 +7,7 @@ import { getSuccessorIds } from '../stepGraph';
 import type { Instant } from '../time';
 import { getOpenPredecessors } from './stepProgress';
 
-export interface Handoff {
+interface Handoff {
   /** The text of the toast. */
   message: string;
   /** The work steps that the Finish made ready, in map order. */

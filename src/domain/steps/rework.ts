@@ -11,7 +11,7 @@ import { isFinishedWorkStep } from './runRecords';
 import { patchSteps, STEP_DELETED_FAILURE } from './stepPatches';
 import { getOpenWorkPredecessors } from './stepProgress';
 
-export interface ReworkRequest {
+interface ReworkRequest {
   /** The in-progress step that sends the work back. */
   senderId: string;
   targetId: string;

@@ -21,7 +21,7 @@ export type StepInput = Pick<
 >;
 
 /** The raw values of the step form. `estHours` is text such as "1h 30m". */
-export type StepFormValues = Omit<StepInput, 'estHours'> & { estHours: string };
+type StepFormValues = Omit<StepInput, 'estHours'> & { estHours: string };
 
 export interface PredecessorOption {
   step: Step;

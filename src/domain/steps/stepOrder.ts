@@ -8,7 +8,7 @@ import { STEP_DELETED_FAILURE } from './stepPatches';
 import { hasRecordedProgress } from './stepProgress';
 
 /** A link whose `step` is listed above its `predecessor`. */
-export interface OrderConflict {
+interface OrderConflict {
   step: Step;
   predecessor: Step;
 }

@@ -1,6 +1,6 @@
 import type { KeyValueStore } from '../../src/services/keyValueStore';
 
-export interface FakeKeyValueStore extends KeyValueStore {
+interface FakeKeyValueStore extends KeyValueStore {
   /** While the disk is full, `setString` throws and the previous value survives. */
   setDiskFull(isDiskFull: boolean): void;
   /** Truncates the value of `key` to half its length. */

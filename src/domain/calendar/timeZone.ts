@@ -1,7 +1,7 @@
 import { DAY_MS, MINUTE_MS, type Instant } from '../time';
 
 /** A local date and time, encoded as the instant at which UTC shows the same date and time. */
-export type WallTime = number;
+type WallTime = number;
 
 /** Every zone changes its offset on a quarter hour of UTC, and at most once in two weeks. */
 const TRANSITION_GRANULARITY_MS = 15 * MINUTE_MS;

@@ -4,7 +4,7 @@ import type { Instant } from '../time';
 import { getSchedule } from './getSchedule';
 import type { ScheduledStep } from './types';
 
-export interface MemberOverlap {
+interface MemberOverlap {
   member: Member;
   /** In the order of their planned starts. */
   steps: [Step, Step];

@@ -59,12 +59,7 @@ function createRecord(
 }
 
 /** A deterministic project of any size, for benchmarks and the `large` scenario. */
-export function generateProject({
-  index,
-  stepCount,
-  doneCount,
-  lastFinishAt,
-}: ProjectOptions): Project {
+function generateProject({ index, stepCount, doneCount, lastFinishAt }: ProjectOptions): Project {
   const id = `generated-${index}`;
   const processId = `process-${index % PROCESS_COUNT}`;
   const members = MEMBER_NAMES.map((name, memberIndex) => ({

@@ -30,7 +30,7 @@ export interface RunDuration {
   plannedHours: number | null;
 }
 
-export interface ProcessInsights {
+interface ProcessInsights {
   runCount: number;
   /** Earliest first. */
   runDurations: RunDuration[];

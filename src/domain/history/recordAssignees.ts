@@ -7,7 +7,7 @@ import { getNameKey } from '../text';
 const DELETED_MEMBER_COLOR = '#8B8E9E';
 
 /** A person across projects. Members whose names have the same `nameKey` are one person. */
-export interface RecordAssignee {
+interface RecordAssignee {
   nameKey: string;
   name: string;
   color: string;

@@ -13,7 +13,7 @@ import { SPACE } from '../../ui/theme';
 import { ExportHeader } from './ExportHeader';
 import { FilterChips } from './FilterChips';
 import { RecordList } from './RecordList';
-import { TotalsCard } from './TotalsCard';
+import { TotalsCard } from '../../components/history/TotalsCard';
 
 interface RecordsViewProps {
   projects: readonly Project[];

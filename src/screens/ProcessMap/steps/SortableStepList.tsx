@@ -1,4 +1,5 @@
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
+import { useDeferredValue } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
@@ -8,6 +9,9 @@ import { SCREEN_STYLES } from '../../../ui/Screen';
 import { createThemedStyles, RADIUS } from '../../../ui/theme';
 import type { StepListProps } from './stepListProps';
 import { StepRow } from './StepRow';
+
+/** About one screen. Draggable rows are slow to mount, so the rest follow the first paint. */
+const INITIAL_ROW_COUNT = 10;
 
 interface SortableStepListProps extends StepListProps {
   /** `toIndex` is an index into `scheduledSteps`. */
@@ -25,12 +29,13 @@ export function SortableStepList({
   const styles = useStyles();
   const { haptics } = useServices();
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
+  const mountedRowCount = useDeferredValue(Infinity, INITIAL_ROW_COUNT);
 
   return (
     <Animated.ScrollView ref={scrollRef} contentContainerStyle={SCREEN_STYLES.scrollContent}>
       <View style={styles.card}>
         <Sortable.Grid
-          data={scheduledSteps}
+          data={scheduledSteps.slice(0, mountedRowCount)}
           keyExtractor={({ step }) => step.id}
           scrollableRef={scrollRef}
           customHandle

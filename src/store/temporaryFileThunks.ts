@@ -67,7 +67,7 @@ export function shareTemporaryFile(file: TemporaryFile): AppThunk<Promise<Result
   };
 }
 
-/** For launch and for Delete all data. */
+/** Removes every file written by `writeTemporaryFile`. Runs at launch, when sharing has ended. */
 export function removeTemporaryFiles(): AppThunk<Promise<void>> {
   return (_dispatch, _getState, { fileSystem }) =>
     discardPath(fileSystem, getOutgoingDirectory(fileSystem));

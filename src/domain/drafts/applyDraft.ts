@@ -7,7 +7,7 @@ import { replaceSteps } from '../steps/replaceSteps';
 import { planDraft, type PlannedStep } from './planDraft';
 import type { ApplyMode, Draft } from './types';
 
-export interface ApplyOptions {
+interface ApplyOptions {
   mode: ApplyMode;
   /** When false, the steps of people who are not members yet are left unassigned. */
   shouldAddMembers: boolean;

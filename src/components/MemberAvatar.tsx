@@ -1,5 +1,6 @@
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import UserRound from 'lucide-react-native/icons/user-round';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { findMember } from '../domain/model/lookups';
 import type { Member, Project, Step } from '../domain/model/project';
@@ -19,7 +20,7 @@ interface MemberAvatarProps {
 }
 
 /** Decorative: the text beside it names the member. */
-export function MemberAvatar({
+export const MemberAvatar = memo(function MemberAvatar({
   member,
   size = 'large',
   fallbackIcon = UserRound,
@@ -46,7 +47,7 @@ export function MemberAvatar({
       )}
     </View>
   );
-}
+});
 
 interface StepAvatarProps extends Pick<MemberAvatarProps, 'size'> {
   project: Project;

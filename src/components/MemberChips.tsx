@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import type { Member } from '../domain/model/project';
 import { Chip, ChipScroller } from '../ui/Chip';
 import { MemberAvatar } from './MemberAvatar';
@@ -28,15 +28,31 @@ export function MemberChips({ members, selectedMember, noneLabel, onSelect }: Me
         />
       )}
       {orderedMembers.map((member) => (
-        <Chip
+        <MemberChip
           key={member.id}
-          role="radio"
-          label={member.name}
-          leading={<MemberAvatar member={member} size="small" />}
+          member={member}
           isSelected={member.id === selectedMember?.id}
-          onPress={() => onSelect(member)}
+          onSelect={onSelect}
         />
       ))}
     </ChipScroller>
   );
 }
+
+interface MemberChipProps {
+  member: Member;
+  isSelected: boolean;
+  onSelect: (member: Member) => void;
+}
+
+const MemberChip = memo(function MemberChip({ member, isSelected, onSelect }: MemberChipProps) {
+  return (
+    <Chip
+      role="radio"
+      label={member.name}
+      leading={<MemberAvatar member={member} size="small" />}
+      isSelected={isSelected}
+      onPress={() => onSelect(member)}
+    />
+  );
+});

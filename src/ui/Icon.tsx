@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { useTheme, type ColorName } from './theme';
 
@@ -12,7 +13,7 @@ interface IconProps {
 }
 
 /** Decorative: the text or control beside it carries the label. */
-export function Icon({
+export const Icon = memo(function Icon({
   glyph: Glyph,
   color = 'textSecondary',
   size = 20,
@@ -24,4 +25,4 @@ export function Icon({
       <Glyph color={colors[color]} size={size} strokeWidth={strokeWidth} />
     </View>
   );
-}
+});

@@ -59,7 +59,7 @@ export function Notice({
 const styles = StyleSheet.create({
   notice: { flexDirection: 'row', gap: SPACE.md, padding: SPACE.lg, borderRadius: RADIUS.card },
   content: { flex: 1, gap: 2 },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.xl, marginBottom: -SPACE.md },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.xl, marginBottom: -SPACE.sm },
   action: {
     minHeight: MIN_TOUCH_SIZE,
     minWidth: MIN_TOUCH_SIZE,

@@ -1,6 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Animated, { LinearTransition } from 'react-native-reanimated';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { getRowPosition, RowGroupItem } from './Card';
 import { SCREEN_STYLES } from './Screen';
 
@@ -41,33 +40,30 @@ interface SectionedListProps {
   isLocked?: boolean;
 }
 
-const ROW_TRANSITION = LinearTransition.duration(220);
-
 /**
- * A virtualized list of headed row groups whose rows come and go. It does not recycle rows, so the
- * others can slide into place and a screen reader meets them in the order shown.
+ * A virtualized list of headed row groups whose rows come and go. It does not recycle rows, so each
+ * can animate in and out, and a screen reader meets them in the order shown.
  */
 export function SectionedList({ sections, header, footer, isLocked }: SectionedListProps) {
   return (
-    <View style={[styles.list, isLocked && styles.locked]}>
-      <Animated.FlatList
+    <View style={styles.list}>
+      <FlatList
         data={sections.flatMap(flattenSection)}
         keyExtractor={({ key }) => key}
         renderItem={({ item }) => item.render()}
         initialNumToRender={12}
         windowSize={5}
-        itemLayoutAnimation={ROW_TRANSITION}
         ListHeaderComponent={header}
         ListFooterComponent={footer}
         contentContainerStyle={styles.content}
       />
+      {isLocked && <View onStartShouldSetResponder={() => true} style={StyleSheet.absoluteFill} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   list: { flex: 1 },
-  locked: { pointerEvents: 'box-only' },
   // The last row can scroll clear of a toast.
   content: { ...SCREEN_STYLES.scrollContent, paddingBottom: 88 },
 });

@@ -16,3 +16,10 @@ jest.mock('@gorhom/bottom-sheet', () => ({
 
 // The preset's ScrollView has no node handle, which Reanimated's scroll hooks warn about.
 require('react-native').ScrollView.prototype.getScrollableNode.mockReturnValue(1);
+
+// react-native-sortables passes dependency arrays to Reanimated, which ignores them on a phone.
+const logWarning = console.warn;
+console.warn = (message, ...details) => {
+  if (!/Dependencies should only be used on the web/i.test(message))
+    logWarning(message, ...details);
+};

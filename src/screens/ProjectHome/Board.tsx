@@ -1,18 +1,18 @@
 import Workflow from 'lucide-react-native/icons/workflow';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { usePastRuns } from '../../components/history/usePastRuns';
 import { useSchedule } from '../../components/hooks/useSchedule';
 import { MemberChips } from '../../components/MemberChips';
 import { useAppNavigation } from '../../components/navigation/routes';
 import { useStepActions } from '../../components/steps/useStepActions';
-import type { Project } from '../../domain/model/project';
+import type { Member, Project } from '../../domain/model/project';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { SectionedList } from '../../ui/SectionedList';
 import { SPACE } from '../../ui/theme';
 import { ArchivedNotice, OverlapNotice } from './BoardNotices';
-import { CompletionCard } from './CompletionCard';
+import { CompletionSummary } from './CompletionSummary';
 import { createStepSections } from './createStepSections';
 import { SummaryCard } from './SummaryCard';
 
@@ -22,6 +22,8 @@ export function Board({ project }: { project: Project }) {
   const { runStepAction, activeTransition, lateReasonPrompt } = useStepActions();
   const [memberId, setMemberId] = useState<string>();
   const [isDoneExpanded, setIsDoneExpanded] = useState(false);
+
+  const selectMember = useCallback((selected?: Member) => setMemberId(selected?.id), []);
 
   const assigneeIds = new Set(project.steps.map(({ assigneeId }) => assigneeId));
   const assignees = project.members.filter(({ id }) => assigneeIds.has(id));
@@ -51,14 +53,14 @@ export function Board({ project }: { project: Project }) {
           <View style={styles.header}>
             {project.isArchived && <ArchivedNotice project={project} />}
             <SummaryCard project={project} schedule={schedule} />
-            {schedule.isComplete && !activeTransition && <CompletionCard project={project} />}
+            {schedule.isComplete && !activeTransition && <CompletionSummary project={project} />}
             {hasMemberFilter && (
               <View style={styles.filter}>
                 <MemberChips
                   members={assignees}
                   selectedMember={member}
                   noneLabel="Everyone"
-                  onSelect={(selected) => setMemberId(selected?.id)}
+                  onSelect={selectMember}
                 />
               </View>
             )}

@@ -9,11 +9,12 @@ import { hasWorkBegun } from '../../domain/model/lookups';
 import type { Member, Project } from '../../domain/model/project';
 import type { Schedule, ScheduledStep } from '../../domain/schedule/types';
 import { FadeInView } from '../../ui/FadeInView';
+import { FadeOutView } from '../../ui/FadeOutView';
 import { PlaceholderRow } from '../../ui/PlaceholderRow';
 import type { ListSection } from '../../ui/SectionedList';
 import { SectionHeader } from '../../ui/SectionHeader';
 import { Text } from '../../ui/Text';
-import { SPACE } from '../../ui/theme';
+import { DOUBLE_TAP_MS, SPACE } from '../../ui/theme';
 import { DoneHeader } from './DoneHeader';
 import { SuccessorRow } from './SuccessorRow';
 
@@ -77,8 +78,16 @@ function createStepRow(state: BoardState, entry: ScheduledStep, isStartEmphasize
         onAction={onAction}
       />
     );
-    const isEntering = (isActive || wasHandedOver) && status !== 'done';
-    return isEntering ? <FadeInView>{row}</FadeInView> : row;
+    if (isActive && status === 'done') {
+      // The last row under Now gives way to the placeholder, so its gap stays.
+      const collapses = schedule.steps.some((other) => other.status === 'in_progress');
+      return (
+        <FadeOutView durationMs={DOUBLE_TAP_MS} collapses={collapses}>
+          {row}
+        </FadeOutView>
+      );
+    }
+    return isActive || wasHandedOver ? <FadeInView>{row}</FadeInView> : row;
   }
   return { key: step.id, render };
 }

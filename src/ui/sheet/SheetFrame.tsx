@@ -5,6 +5,7 @@ import {
   useCallback,
   useContext,
   useEffect,
+  useId,
   useRef,
   useState,
   type ReactNode,
@@ -40,6 +41,8 @@ export function SheetFrame({ children, onClose, isFullHeight }: SheetFrameProps)
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const registerSheet = useContext(SheetRegistryContext);
+  // The portal renders its nodes without keys, so one sheet could inherit another's state.
+  const sheetKey = useId();
   const sheetRef = useRef<BottomSheet>(null);
   const [isLocked, setIsLocked] = useState(false);
   useToastAnchor('top');
@@ -71,6 +74,7 @@ export function SheetFrame({ children, onClose, isFullHeight }: SheetFrameProps)
   return (
     <Portal>
       <BottomSheet
+        key={sheetKey}
         ref={sheetRef}
         // The defaults would make the whole sheet one slider for screen readers.
         accessible={false}

@@ -1,33 +1,39 @@
 import Repeat from 'lucide-react-native/icons/repeat';
 import { StyleSheet, View } from 'react-native';
+import { TotalsCard } from '../../components/history/TotalsCard';
 import { useAppNavigation } from '../../components/navigation/routes';
 import { DrawnCheck } from '../../components/steps/DrawnCheck';
+import { summarizeRecords } from '../../domain/history/recordSummary';
 import type { Project } from '../../domain/model/project';
 import { Button } from '../../ui/Button';
-import { Card } from '../../ui/Card';
 import { Text } from '../../ui/Text';
 import { SPACE } from '../../ui/theme';
 
-export function CompletionCard({ project }: { project: Project }) {
+/** The board of a complete project: planned against actual, and Run again. */
+export function CompletionSummary({ project }: { project: Project }) {
   const navigation = useAppNavigation();
   return (
-    <Card style={styles.card}>
+    <View style={styles.summary}>
       <View style={styles.heading}>
-        <DrawnCheck size={48} />
-        <Text role="heading" variant="title" isCentered>
+        <DrawnCheck size={28} />
+        <Text role="heading" variant="title" style={styles.title}>
           Every step is done
         </Text>
       </View>
+      {project.runRecords.length > 0 && (
+        <TotalsCard totals={summarizeRecords(project.runRecords)} />
+      )}
       <Button
         label="Run again"
         icon={Repeat}
         onPress={() => navigation.navigate('RunAgain', { projectId: project.id })}
       />
-    </Card>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 20, paddingTop: SPACE.xl },
-  heading: { alignItems: 'center', gap: SPACE.md },
+  summary: { gap: SPACE.md, paddingTop: SPACE.md },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: 10, paddingHorizontal: SPACE.xs },
+  title: { flex: 1 },
 });

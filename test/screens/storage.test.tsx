@@ -113,14 +113,24 @@ describe('Settings', () => {
 });
 
 describe('Restore', () => {
-  async function chooseOlderBackup() {
+  async function chooseBackupOfKitchen(changes) {
     const { services } = await renderWithFiles([KITCHEN]);
     await tapControl('Settings');
     const bytes = editBackup(await backUp(services), ({ projects }) => {
-      Object.assign(projects[0], { name: 'Old kitchen', updatedAt: KITCHEN.updatedAt - DAY_MS });
+      Object.assign(projects[0], changes);
     });
     await chooseBackup(services, bytes);
   }
+
+  function chooseOlderBackup() {
+    return chooseBackupOfKitchen({ name: 'Old kitchen', updatedAt: KITCHEN.updatedAt - DAY_MS });
+  }
+
+  test('leaves a project that is older on the phone unselected', async () => {
+    await chooseBackupOfKitchen({ name: 'New kitchen', updatedAt: KITCHEN.updatedAt + DAY_MS });
+
+    expect(screen.getByRole('checkbox', { name: /keeps its older copy/ })).not.toBeChecked();
+  });
 
   test('leaves a project that is newer on the phone unselected', async () => {
     await chooseOlderBackup();

@@ -22,7 +22,7 @@ export function useRestore(backup: OpenedBackup) {
     const names = formatNameList(lossyItems.map(({ project }) => `“${project.name}”`));
     return requestConfirmation({
       title: 'Replace with the backup?',
-      message: `Changes made and files added to ${names} since this backup will be lost. This can’t be undone.`,
+      message: `Changes and files in ${names} that aren’t in this backup will be lost. This can’t be undone.`,
       confirmLabel: 'Replace',
       isDestructive: true,
     });

@@ -13,9 +13,9 @@ export interface RestoreItem {
 /** The projects that need a decision come first. */
 const STATUS_ORDER: LocalCopyStatus[] = ['unreadable', 'newer', 'older', 'absent', 'identical'];
 
-/** Whether restoring would discard something that only this device has. */
+/** Any differing copy may hold changes that only this device has, even an older one. */
 export function isOverwriteLossy(status: LocalCopyStatus): boolean {
-  return status === 'newer' || status === 'unreadable';
+  return status !== 'absent' && status !== 'identical';
 }
 
 export function useRestoreSelection(projects: readonly Project[]) {

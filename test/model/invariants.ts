@@ -1,6 +1,8 @@
+import { findCurrentRecord } from '../../src/domain/model/lookups';
 import { projectSchema } from '../../src/domain/model/project';
 import { findInvariantViolation } from '../../src/domain/projects/invariants';
 import { getSchedule } from '../../src/domain/schedule/getSchedule';
+import { findBlockingPredecessor } from '../../src/domain/steps/rework';
 import { listScheduleNotifications } from '../../src/notifications/scheduleNotifications';
 import { loadProjects } from '../../src/persistence/loadDocuments';
 import { readAttachments } from '../storage/support';
@@ -9,13 +11,24 @@ const MAX_PENDING_COUNT = 50;
 
 const compareIds = (first, second) => (first.id < second.id ? -1 : 1);
 
-/** No cycle, dangling id, duplicate record, negative hours or started step with an open predecessor. */
-function expectValidDocument(project) {
+/** What a restore checks: no cycle, dangling id, duplicate record or negative hours. */
+function expectRestorable(project) {
   expect(findInvariantViolation(project)).toBeNull();
   expect(projectSchema.safeParse(project).error).toBeUndefined();
 }
 
-function expectPlausibleSchedule(project, now: number) {
+function expectConsistentProgress(project) {
+  const workSteps = project.steps.filter(({ kind }) => kind === 'work');
+  const blockedSteps = workSteps.filter(
+    (step) => step.startedAt !== null && findBlockingPredecessor(project, step, step.startedAt),
+  );
+  expect(blockedSteps).toEqual([]);
+  expect(workSteps.map(({ id }) => findCurrentRecord(project, id)?.finishedAt ?? null)).toEqual(
+    workSteps.map(({ finishedAt }) => finishedAt),
+  );
+}
+
+function expectValidSchedule(project, now: number) {
   const { steps, expectedFinish, isComplete } = getSchedule(project, now);
   expect(
     steps.filter((entry) => !(entry.spentHours >= 0 && entry.plannedEnd >= entry.plannedStart)),
@@ -49,13 +62,18 @@ function expectStoredState({ services, store }) {
 
 const validatedProjects = new WeakSet();
 
-export function expectInvariants(app) {
-  const now = app.services.clock.getNow();
-  for (const project of app.store.getState().projects.items) {
-    if (!validatedProjects.has(project)) expectValidDocument(project);
+export function expectProjectInvariants(project, now: number) {
+  if (!validatedProjects.has(project)) {
+    expectRestorable(project);
+    expectConsistentProgress(project);
     validatedProjects.add(project);
-    expectPlausibleSchedule(project, now);
   }
+  expectValidSchedule(project, now);
+}
+
+export function expectAppInvariants(app) {
+  const now = app.services.clock.getNow();
+  for (const project of app.store.getState().projects.items) expectProjectInvariants(project, now);
   expectPendingNotifications(app, now);
   expectStoredState(app);
 }

@@ -1,3 +1,6 @@
+import fc from 'fast-check';
+import { createReplyDraft } from '../../src/domain/ai/createReplyDraft';
+import { getPromptSteps } from '../../src/domain/ai/promptSteps';
 import { addComment, deleteComment } from '../../src/domain/comments/comments';
 import { applyDraft } from '../../src/domain/drafts/applyDraft';
 import { parseStepList } from '../../src/domain/drafts/stepList/parseStepList';
@@ -84,6 +87,17 @@ function createProjectEdit(buildInput) {
   );
 }
 
+/** An AI reply that changes two steps at once, which no form can. */
+function reviseSteps(project, firstIndex: number, secondIndex: number, now: number) {
+  const steps = getPromptSteps(project, now);
+  const first = selectItem(steps, firstIndex);
+  const second = selectItem(steps, secondIndex);
+  return steps.map(({ id, after }) => {
+    if (id === first.id) return { id, kind: first.isWait ? 'work' : 'delay' };
+    return id === second.id ? { id, after: [...after, first.id] } : { id };
+  });
+}
+
 const selectMemberId = (project, index) => selectItem(project.members, index)?.id ?? null;
 
 /** Every change that a user can make to one project, as the arguments of `updateProject`. */
@@ -92,7 +106,7 @@ export const PROJECT_ACTIONS = {
   finish: createTransition(finishStep, 'in_progress', 'stepFinished'),
   reopen: createTransition(reopenStep, 'done'),
   deleteStep: createTransition(deleteStep),
-  sendBack(project, [index, value], now) {
+  requestRework(project, [index, value], now) {
     const senderId = selectStep(project, index, now, 'in_progress')?.id;
     const targetId = selectItem(getReworkTargets(project, senderId), value)?.id;
     return {
@@ -154,6 +168,11 @@ export const PROJECT_ACTIONS = {
     const mode = selectItem(['replace', 'append'], value);
     return applyDraft(project, draft, { mode, shouldAddMembers: value < 6 }, context);
   }),
+  applyRevision: createEdit((project, [index, value], context) => {
+    const draft = createReplyDraft(reviseSteps(project, index, value, context.now), project.steps);
+    const options = { mode: 'replace', shouldAddMembers: true };
+    return applyDraft(project, unwrapResult(draft), options, context);
+  }),
   addMember: createEdit((project, [index], context) =>
     addMember(project, `Member ${index}`, context),
   ),
@@ -179,3 +198,10 @@ export const PROJECT_ACTIONS = {
     createSuccess({ ...project, isArchived: value < 2 }),
   ),
 };
+
+/** Favours the transitions, so that sequences get far into a process. */
+export const projectActionNameArbitrary = fc.oneof(
+  { weight: 4, arbitrary: fc.constantFrom('start', 'finish') },
+  { weight: 1, arbitrary: fc.constantFrom('requestRework', 'reopen') },
+  { weight: 4, arbitrary: fc.constantFrom(...Object.keys(PROJECT_ACTIONS)) },
+);

@@ -26,13 +26,17 @@ export function findNewLinkError(
   now: Instant,
 ): string | undefined {
   const previousSchedule = getSchedule(previous, now);
+
+  /** An elapsed delay step that the same edit turns into work is open again. */
+  function isOpen({ id, kind }: Step): boolean {
+    return !isStepDone(previousSchedule, id) || findStep(previous, id)?.kind !== kind;
+  }
+
   for (const step of current.steps) {
     const previousStep = findStep(previous, step.id);
     if (!previousStep) continue;
     const addedIds = step.predecessorIds.filter((id) => !previousStep.predecessorIds.includes(id));
-    const openStep = findSteps(current, addedIds).find(
-      ({ id }) => !isStepDone(previousSchedule, id),
-    );
+    const openStep = findSteps(current, addedIds).find(isOpen);
     if (openStep && hasRecordedProgress(previous, previousStep)) {
       return `${step.title} has started, so it can’t come after ${openStep.title}, which isn’t done.`;
     }

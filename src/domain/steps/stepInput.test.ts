@@ -170,4 +170,12 @@ describe('getLockedFields', () => {
 
     expect(Object.keys(lockedFields)).toEqual(['kind', 'estHours']);
   });
+
+  test('locks the kind of a reworked step whose successor has started', () => {
+    const steps = buildSteps('a:1 b:1:a', { b: { startedAt: now } });
+
+    const lockedFields = getLockedFields(buildProject({ steps }), steps[0], now);
+
+    expect(Object.keys(lockedFields)).toEqual(['kind']);
+  });
 });

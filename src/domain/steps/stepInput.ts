@@ -12,7 +12,7 @@ import { collapseWhitespace, getNameKey } from '../text';
 import type { Instant } from '../time';
 import { getMinuteOfDay, setMinuteOfDay } from '../timeOfDay';
 import { combineFieldResults, validateOptionalText, validateRequiredText } from '../validation';
-import { hasRecordedProgress, isStepDone } from './stepProgress';
+import { hasRecordedProgress, hasSuccessorProgress, isStepDone } from './stepProgress';
 
 /** The fields of a step that the user edits, after validation. */
 export type StepInput = Pick<
@@ -58,7 +58,13 @@ export function getLockedFields(
   step: Step | null,
   now: Instant,
 ): FieldErrors<'kind' | 'estHours'> {
-  if (!step || !hasRecordedProgress(project, step)) return {};
+  if (!step) return {};
+  if (!hasRecordedProgress(project, step)) {
+    // As a delay step, it would pass its open predecessors on to the successor that has started.
+    return hasSuccessorProgress(project, step.id)
+      ? { kind: 'Later work has started, so this step’s type can’t change.' }
+      : {};
+  }
   const kind = 'This step has started, so its type can’t change.';
   return isStepDone(getSchedule(project, now), step.id)
     ? { kind, estHours: 'This step is done, so its estimate can’t change.' }

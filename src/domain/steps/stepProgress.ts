@@ -1,5 +1,6 @@
 import { findStep, findSteps } from '../model/lookups';
 import type { Project, Step } from '../model/project';
+import { hasActualTime } from '../schedule/planNode';
 import type { Schedule } from '../schedule/types';
 import { getSuccessorIds } from '../stepGraph';
 
@@ -22,15 +23,16 @@ export function getSuccessorsThroughDelays(project: Project, stepId: string): St
   return findSteps(project, [...successorIds]);
 }
 
+export function hasSuccessorProgress(project: Project, stepId: string): boolean {
+  return getSuccessorsThroughDelays(project, stepId).some(hasActualTime);
+}
+
 /**
  * Whether a stored Start or Finish depends on `step`. A delay step that only the clock has
  * advanced has no recorded progress, so an edit may still extend or restart it.
  */
 export function hasRecordedProgress(project: Project, step: Step): boolean {
-  if (step.kind === 'work') return step.startedAt !== null;
-  return [step, ...getSuccessorsThroughDelays(project, step.id)].some(
-    ({ startedAt, finishedAt }) => startedAt !== null || finishedAt !== null,
-  );
+  return hasActualTime(step) || (step.kind === 'delay' && hasSuccessorProgress(project, step.id));
 }
 
 /**

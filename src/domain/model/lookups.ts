@@ -1,4 +1,5 @@
 import { memoizeByIdentity } from '../memoize';
+import { HOUR_MS } from '../time';
 import type { Member, Project, RunRecord, Step } from './project';
 
 const indexSteps = memoizeByIdentity(
@@ -23,8 +24,9 @@ export function findCurrentRecord(project: Project, stepId: string): RunRecord |
   return project.runRecords.find((record) => record.stepId === stepId && record.rework === null);
 }
 
-export function isRecordLate(record: RunRecord): boolean {
-  return record.actualHours > record.estHours;
+/** Compares whole milliseconds: in floating point, 100 / 60 is greater than 1 + 40 / 60. */
+export function isRecordLate(record: Pick<RunRecord, 'actualHours' | 'estHours'>): boolean {
+  return Math.round(record.actualHours * HOUR_MS) > Math.round(record.estHours * HOUR_MS);
 }
 
 export function hasWorkBegun(project: Project): boolean {

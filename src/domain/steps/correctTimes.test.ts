@@ -1,5 +1,6 @@
 import {
   buildProject,
+  buildStep,
   buildSteps,
   getMondayTime,
   unwrapResult,
@@ -11,6 +12,7 @@ import {
   runSteps,
 } from '../../../test/support/stepActions';
 import { isRecordLate } from '../model/lookups';
+import { parseDuration } from '../parseDuration';
 import { correctStepTimes, validateStepTimes } from './correctTimes';
 import { requestRework } from './rework';
 import { finishStep, reopenStep } from './transitions';
@@ -34,6 +36,15 @@ test('a forgotten Finish, once corrected, is no longer late', () => {
   const [record] = correctStepA(runSteps(chain, 'a 09:00-17:00'), '09:00', '10:30').runRecords;
 
   expect(record).toMatchObject({ actualHours: 1.5, finishedAt: getMondayTime('10:30') });
+  expect(isRecordLate(record)).toBe(false);
+});
+
+test('a step corrected to exactly its estimate is not late', () => {
+  const estHours = unwrapResult(parseDuration('1h 40m'));
+  const project = runSteps(buildProject({ steps: [buildStep({ estHours })] }), 'a 09:00-17:00');
+
+  const [record] = correctStepA(project, '09:00', '10:40').runRecords;
+
   expect(isRecordLate(record)).toBe(false);
 });
 

@@ -4,6 +4,7 @@ import { getSchedule } from '../../src/domain/schedule/getSchedule';
 import { parseManifest } from '../../src/persistence/backup/manifest';
 import { openBackup } from '../../src/store/storage/restoreThunks';
 import { MONDAY_0900 } from '../support/builders';
+import { buildCalendar } from '../support/calendars';
 import { readBackupFixture } from './fixtures';
 import {
   buildProjectWithPhoto,
@@ -59,6 +60,11 @@ test.each([
   ['of a newer version', /newer version/, () => editManifest({ formatVersion: 99 })],
   ['with broken JSON', /damaged/, () => zipSync({ 'backup.json': strToU8('{"format":') })],
   ['with a malformed project', /damaged/, () => editRoof({ steps: 'none' })],
+  [
+    'with an unknown time zone',
+    /time zone/,
+    () => editRoof({ calendar: buildCalendar({ timeZone: 'Mars/Olympus' }) }),
+  ],
   ['with a project twice', /damaged/, () => editRoof({ id: 'garden', files: [] })],
   ['with a dangling link', /“roof” .* missing step/, () => linkFirstStep('unknown')],
   ['with a cycle', /“roof” .* loop/, () => linkFirstStep('b')],

@@ -1,8 +1,6 @@
-import { convertToWallTime } from '../calendar/timeZone';
 import { MAX_EST_HOURS, MAX_MEMBER_COUNT, MAX_STEP_COUNT } from '../limits';
 import type { Project, Step } from '../model/project';
 import { sortTopologically } from '../stepGraph';
-import { findBlockingPredecessor } from '../steps/rework';
 
 function findDuplicate(values: readonly string[]): string | undefined {
   const seenValues = new Set<string>();
@@ -17,17 +15,6 @@ function findLimitViolation({ steps, members }: Project): string | null {
   if (steps.length > MAX_STEP_COUNT) return `It has more than ${MAX_STEP_COUNT} steps.`;
   if (members.length > MAX_MEMBER_COUNT) return `It has more than ${MAX_MEMBER_COUNT} members.`;
   return null;
-}
-
-function findUnknownTimeZone({ calendar }: Project): string | null {
-  if (calendar === null) return null;
-  try {
-    // Intl throws a RangeError for an unknown `timeZone`.
-    convertToWallTime(calendar.timeZone, 0);
-    return null;
-  } catch {
-    return `Its time zone, “${calendar.timeZone}”, isn’t known on this phone.`;
-  }
 }
 
 function findDuplicateId(project: Project): string | null {
@@ -75,7 +62,7 @@ function findDuplicateRecord({ runRecords }: Project): string | null {
   return stepId === undefined ? null : `The step “${stepId}” has two current records.`;
 }
 
-function findStepViolation(project: Project, step: Step): string | null {
+function findStepViolation(step: Step): string | null {
   const { title, startedAt, finishedAt } = step;
   if (step.estHours > MAX_EST_HOURS) return `“${title}” is longer than ${MAX_EST_HOURS} hours.`;
   if (findDuplicate(step.predecessorIds)) return `“${title}” follows the same step twice.`;
@@ -83,24 +70,23 @@ function findStepViolation(project: Project, step: Step): string | null {
     const hasWorkFields = step.assigneeId !== null || startedAt !== null;
     return hasWorkFields ? `The wait “${title}” has an assignee or a start time.` : null;
   }
-  if (startedAt === null)
-    return finishedAt === null ? null : `“${title}” finished without a start.`;
-  if (finishedAt !== null && finishedAt < startedAt) return `“${title}” finished before its start.`;
-
-  const openStep = findBlockingPredecessor(project, step, startedAt);
-  return openStep ? `“${title}” started before “${openStep.title}” was done.` : null;
+  if (finishedAt === null) return null;
+  if (startedAt === null) return `“${title}” finished without a start.`;
+  return finishedAt < startedAt ? `“${title}” finished before its start.` : null;
 }
 
-/** The first inconsistency, as a sentence about the project. It does not depend on the clock. */
+/**
+ * The first inconsistency that the app cannot work with, as a sentence about the project. A started
+ * step with an open predecessor is not one: a rework request leads to that state.
+ */
 export function findInvariantViolation(project: Project): string | null {
   return (
     findLimitViolation(project) ??
-    findUnknownTimeZone(project) ??
     findDuplicateId(project) ??
     findDanglingId(project) ??
     findCycle(project) ??
     findDuplicateRecord(project) ??
-    project.steps.map((step) => findStepViolation(project, step)).find(Boolean) ??
+    project.steps.map(findStepViolation).find(Boolean) ??
     null
   );
 }

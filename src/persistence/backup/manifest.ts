@@ -30,7 +30,13 @@ export function serializeManifest(manifest: Manifest): string {
 }
 
 function parseProject(data: unknown, formatVersion: number): Result<Project> {
-  const project = projectSchema.parse(migrateDocument('project', data, formatVersion));
+  const parsed = projectSchema.safeParse(migrateDocument('project', data, formatVersion));
+  if (!parsed.success) {
+    // An intact backup can name a zone that is newer than this device's time zone database.
+    const isZoneOnly = parsed.error.issues.every(({ path }) => path.at(-1) === 'timeZone');
+    return createFailure(isZoneOnly ? REFUSALS.unknownTimeZone : REFUSALS.damaged);
+  }
+  const project = parsed.data;
   if (!hasSafePaths(project)) return createFailure(REFUSALS.unsafePath);
   const violation = findInvariantViolation(project);
   if (violation) return createFailure(`“${project.name}” can’t be restored. ${violation}`);

@@ -8,6 +8,8 @@ export const REFUSALS = {
   damaged: 'This backup is damaged: its contents can’t be read.',
   newerVersion:
     'This backup was made by a newer version of the app. Update the app, then try again.',
+  unknownTimeZone:
+    'This backup uses a time zone that this phone doesn’t know. Update the phone, then try again.',
   unsafePath: 'This backup names a location outside its own folder, so it isn’t safe to open.',
 };
 

@@ -111,6 +111,19 @@ describe('Send back', () => {
     );
   });
 
+  test('the earlier step says why it came back until it is finished again', async () => {
+    await renderStep(inReview, 'b', '11:00');
+    await tapControl('Send back');
+    typeText('What needs to change?', 'Wrong logo');
+    await tapControl('Send back');
+    await tapControl('A');
+    expect(screen.getAllByText('Wrong logo')).toHaveLength(2);
+
+    await tapControl('Start');
+    await tapControl('Finish');
+    expect(screen.getAllByText('Wrong logo')).toHaveLength(1);
+  });
+
   test('requires a reason', async () => {
     await renderStep(inReview, 'b', '11:00');
     await tapControl('Send back');
@@ -133,6 +146,15 @@ describe('Correct the times', () => {
     await correctFinish('10:30');
     expect(screen.getByText('1h 30m (−30m)')).toBeOnTheScreen();
     expect(screen.queryByText('Say what held this up')).toBeNull();
+  });
+
+  test('the late prompt leads to the planned finish of a forgotten step', async () => {
+    await renderStep(runSteps(chain, 'a 09:00'), 'a', '18:00');
+    await tapControl('Finish');
+    await tapControl('Forgot to tap Finish?');
+    await tapControl('It took the planned 2h');
+    await tapControl('Save');
+    expect(screen.getByText('2h (as planned)')).toBeOnTheScreen();
   });
 
   test('a finish in the future is refused beside the field', async () => {

@@ -1,9 +1,15 @@
+import Clock from 'lucide-react-native/icons/clock';
+import { useState } from 'react';
 import { formatDuration } from '../../domain/format/quantities';
+import { findStep } from '../../domain/model/lookups';
 import { setLateReason } from '../../domain/steps/lateReason';
+import { isFinishedWorkStep } from '../../domain/steps/runRecords';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { updateProject } from '../../store/projectThunks';
 import { selectProject } from '../../store/selectors';
+import { Button } from '../../ui/Button';
 import { TextPromptSheet } from '../../ui/sheet/TextPromptSheet';
+import { CorrectTimesSheet } from './CorrectTimesSheet';
 
 interface LateReasonSheetProps {
   projectId: string;
@@ -20,14 +26,19 @@ export function LateReasonSheet({
   onClose,
 }: LateReasonSheetProps) {
   const dispatch = useAppDispatch();
-  const record = useAppSelector((state) =>
-    selectProject(state, projectId)?.runRecords.find(({ id }) => id === recordId),
-  );
-  if (!record) return null;
+  const project = useAppSelector((state) => selectProject(state, projectId));
+  const [isCorrectingTimes, setIsCorrectingTimes] = useState(false);
+  const record = project?.runRecords.find(({ id }) => id === recordId);
+  if (!project || !record) return null;
+
+  const step = record.stepId === null ? undefined : findStep(project, record.stepId);
+  if (isCorrectingTimes && step && isFinishedWorkStep(step)) {
+    return <CorrectTimesSheet project={project} step={step} onClose={onClose} />;
+  }
 
   function saveReason(text: string) {
     const result = dispatch(
-      updateProject(projectId, (project) => setLateReason(project, recordId, text)),
+      updateProject(projectId, (current) => setLateReason(current, recordId, text)),
     );
     return result.ok ? undefined : result.error;
   }
@@ -45,6 +56,16 @@ export function LateReasonSheet({
       cancelLabel={isUnprompted ? 'Skip' : 'Cancel'}
       onSubmit={saveReason}
       onClose={onClose}
-    />
+    >
+      {isUnprompted && (
+        <Button
+          label="Forgot to tap Finish?"
+          icon={Clock}
+          variant="plain"
+          size="small"
+          onPress={() => setIsCorrectingTimes(true)}
+        />
+      )}
+    </TextPromptSheet>
   );
 }

@@ -2,6 +2,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import CornerUpLeft from 'lucide-react-native/icons/corner-up-left';
 import MessageCircleQuestionMark from 'lucide-react-native/icons/message-circle-question-mark';
 import { useState } from 'react';
+import { CorrectTimesSheet } from '../../components/steps/CorrectTimesSheet';
 import { LateReasonSheet } from '../../components/steps/LateReasonSheet';
 import { ShareHandoffRow } from '../../components/steps/ShareHandoffRow';
 import { findCurrentRecord, isRecordLate } from '../../domain/model/lookups';
@@ -11,7 +12,6 @@ import { getReworkTargets } from '../../domain/steps/rework';
 import { RowGroup } from '../../ui/Card';
 import { Icon, type IconGlyph } from '../../ui/Icon';
 import { ListRow } from '../../ui/ListRow';
-import { CorrectTimesSheet } from './CorrectTimesSheet';
 import { ReworkSheets } from './ReworkSheets';
 
 type SheetName = 'rework' | 'times' | 'lateReason';

@@ -1,3 +1,4 @@
+import CornerUpLeft from 'lucide-react-native/icons/corner-up-left';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { StepFilesSection } from '../../components/files/StepFilesSection';
@@ -11,10 +12,12 @@ import { formatDuration } from '../../domain/format/quantities';
 import { STATUS_LABELS } from '../../domain/format/stepLabels';
 import type { Project } from '../../domain/model/project';
 import type { Schedule, ScheduledStep, StepStatus } from '../../domain/schedule/types';
+import { findPendingRework } from '../../domain/steps/pendingRework';
 import { updateStep } from '../../domain/steps/stepEdits';
 import { Card } from '../../ui/Card';
 import { Header } from '../../ui/Header';
 import { HeaderTextButton } from '../../ui/HeaderTextButton';
+import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { SPACE, type ColorName } from '../../ui/theme';
@@ -42,6 +45,7 @@ export function StepOverview({ project, schedule, entry }: StepOverviewProps) {
   const applyUpdate = useProjectUpdate(project.id);
   const showUndoToast = useUndoToast();
   const { runStepAction, activeTransition, lateReasonPrompt } = useStepActions();
+  const pendingRework = findPendingRework(project, step.id);
 
   const editButton = useMemo(
     () => (
@@ -66,6 +70,7 @@ export function StepOverview({ project, schedule, entry }: StepOverviewProps) {
   return (
     <Screen
       isScrollable
+      contentStyle={styles.content}
       footer={
         <TransitionButton
           project={project}
@@ -76,7 +81,7 @@ export function StepOverview({ project, schedule, entry }: StepOverviewProps) {
         />
       }
     >
-      <Header>{editButton}</Header>
+      <Header title={project.name}>{editButton}</Header>
       <View style={styles.cards}>
         <View style={styles.heading}>
           <View style={styles.status}>
@@ -99,6 +104,9 @@ export function StepOverview({ project, schedule, entry }: StepOverviewProps) {
             {step.title}
           </Text>
         </View>
+        {pendingRework && (
+          <Notice icon={CornerUpLeft} title="Sent back" message={pendingRework.reason} />
+        )}
         <StepFacts project={project} schedule={schedule} entry={entry} />
         {step.notes ? (
           <Card>
@@ -120,6 +128,8 @@ export function StepOverview({ project, schedule, entry }: StepOverviewProps) {
 }
 
 const styles = StyleSheet.create({
+  // Lets the comment field scroll clear of a toast.
+  content: { paddingBottom: 80 },
   cards: { gap: SPACE.md },
   heading: { gap: SPACE.xs, paddingHorizontal: SPACE.xs },
   status: { flexDirection: 'row', alignItems: 'center', gap: 6 },

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Button } from '../Button';
 import { ButtonRow } from '../ButtonRow';
 import { TextField } from '../TextField';
@@ -13,6 +13,8 @@ interface TextPromptProps {
   isMultiline?: boolean;
   /** Opens the keyboard at once. */
   isAutoFocused?: boolean;
+  /** Shown between the field and the buttons. */
+  children?: ReactNode;
   submitLabel: string;
   cancelLabel?: string;
   /** Returns the error to show beside the field, or nothing to close the sheet. */
@@ -36,6 +38,7 @@ function TextPrompt({
   initialText = '',
   isMultiline,
   isAutoFocused = true,
+  children,
   submitLabel,
   cancelLabel = 'Cancel',
   onSubmit,
@@ -66,6 +69,7 @@ function TextPrompt({
         }}
         onSubmitEditing={isMultiline ? undefined : submitText}
       />
+      {children}
       <ButtonRow>
         <Button label={cancelLabel} variant="secondary" onPress={onClose} />
         <Button label={submitLabel} onPress={submitText} />

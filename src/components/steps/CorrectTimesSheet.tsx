@@ -1,8 +1,10 @@
 import { useState } from 'react';
-import { DateTimeRow } from '../../components/DateTimeRow';
-import { useProjectUpdate, useUndoToast } from '../../components/hooks/useProjectUpdate';
-import { useServices } from '../../components/hooks/useServices';
+import { DateTimeRow } from '../DateTimeRow';
+import { useProjectUpdate, useUndoToast } from '../hooks/useProjectUpdate';
+import { useServices } from '../hooks/useServices';
+import { formatDuration } from '../../domain/format/quantities';
 import type { Project, Step } from '../../domain/model/project';
+import { getEstimateDeadline } from '../../domain/schedule/spentHours';
 import type { FieldErrors } from '../../domain/result';
 import {
   correctStepTimes,
@@ -10,7 +12,9 @@ import {
   type StepTimes,
 } from '../../domain/steps/correctTimes';
 import { Button } from '../../ui/Button';
+import { ButtonRow } from '../../ui/ButtonRow';
 import { RowGroup } from '../../ui/Card';
+import { Chip, ChipGroup } from '../../ui/Chip';
 import { Field } from '../../ui/Field';
 import { Sheet } from '../../ui/sheet/Sheet';
 import { useSheetLock } from '../../ui/sheet/SheetFrame';
@@ -25,7 +29,7 @@ export function CorrectTimesSheet(props: CorrectTimesProps) {
   return (
     <Sheet
       title="Correct the times"
-      message="Forgot to tap? History and late flags follow what you enter."
+      message="History and late flags follow what you enter."
       onClose={props.onClose}
     >
       <TimesForm {...props} />
@@ -43,6 +47,8 @@ function TimesForm({ project, step, onClose }: CorrectTimesProps) {
   });
   const [errors, setErrors] = useState<FieldErrors<keyof StepTimes>>({});
   useSheetLock(times.startedAt !== step.startedAt || times.finishedAt !== step.finishedAt);
+  const deadline = getEstimateDeadline(project.calendar, { ...step, startedAt: times.startedAt });
+  const isOverrun = deadline !== null && step.finishedAt !== null && deadline < step.finishedAt;
 
   function changeTimes(changes: Partial<StepTimes>) {
     setTimes({ ...times, ...changes });
@@ -81,7 +87,19 @@ function TimesForm({ project, step, onClose }: CorrectTimesProps) {
           </RowGroup>
         </Field>
       )}
-      <Button label="Save" onPress={saveTimes} />
+      {isOverrun && (
+        <ChipGroup>
+          <Chip
+            label={`It took the planned ${formatDuration(step.estHours)}`}
+            isSelected={times.finishedAt === deadline}
+            onPress={() => changeTimes({ finishedAt: deadline })}
+          />
+        </ChipGroup>
+      )}
+      <ButtonRow>
+        <Button label="Cancel" variant="secondary" onPress={onClose} />
+        <Button label="Save" onPress={saveTimes} />
+      </ButtonRow>
     </>
   );
 }

@@ -47,3 +47,27 @@ body {
 #phone textarea {
   field-sizing: content;
 }
+
+/* The browser's header draws an arrow where iOS draws a chevron. */
+#phone :is([aria-label='Go back'], [aria-label$=', back']) {
+  flex-direction: row;
+  align-items: center;
+  min-width: 44px;
+  min-height: 44px;
+  margin-inline: 0;
+
+  & > * {
+    display: none;
+  }
+
+  &::before {
+    content: '';
+    width: 11px;
+    height: 11px;
+    margin-left: 20px;
+    border: solid light-dark(#4a45d1, #a5a2ff);
+    border-width: 0 0 2.5px 2.5px;
+    border-radius: 1.5px;
+    transform: rotate(45deg);
+  }
+}

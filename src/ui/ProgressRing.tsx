@@ -7,13 +7,13 @@ import { useTheme } from './theme';
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 
 const SIZES = {
-  small: { diameter: 52, strokeWidth: 4.5, variant: 'captionStrong' },
-  large: { diameter: 68, strokeWidth: 6, variant: 'headline' },
+  small: { diameter: 52, strokeWidth: 4.5, variant: 'captionStrong', fullFontSize: 12 },
+  large: { diameter: 68, strokeWidth: 6, variant: 'headline', fullFontSize: 15 },
 } as const;
 
 export function ProgressRing({ percent, size }: { percent: number; size: keyof typeof SIZES }) {
   const { colors } = useTheme();
-  const { diameter, strokeWidth, variant } = SIZES[size];
+  const { diameter, strokeWidth, variant, fullFontSize } = SIZES[size];
   const center = diameter / 2;
   const radius = center - strokeWidth / 2;
   const circumference = 2 * Math.PI * radius;
@@ -39,7 +39,11 @@ export function ProgressRing({ percent, size }: { percent: number; size: keyof t
           />
         </Svg>
       </View>
-      <Text variant={variant} maxFontSizeMultiplier={1.1} style={styles.percent}>
+      <Text
+        variant={variant}
+        maxFontSizeMultiplier={1.1}
+        style={[styles.percent, percent === 100 && { fontSize: fullFontSize }]}
+      >
         {percent}%
       </Text>
     </View>

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { getRowPosition, RowGroupItem } from './Card';
 import { SCREEN_STYLES } from './Screen';
+import { TouchShield } from './TouchShield';
 
 export interface ListSection {
   key: string;
@@ -57,7 +58,7 @@ export function SectionedList({ sections, header, footer, isLocked }: SectionedL
         ListFooterComponent={footer}
         contentContainerStyle={styles.content}
       />
-      {isLocked && <View onStartShouldSetResponder={() => true} style={StyleSheet.absoluteFill} />}
+      {isLocked && <TouchShield />}
     </View>
   );
 }

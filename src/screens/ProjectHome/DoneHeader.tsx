@@ -1,5 +1,5 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { Icon } from '../../ui/Icon';
 import { SectionHeader } from '../../ui/SectionHeader';
 import { Touchable } from '../../ui/Touchable';
@@ -16,7 +16,7 @@ export function DoneHeader({ stepCount, isExpanded, onToggle }: DoneHeaderProps)
       <SectionHeader
         title="Done"
         count={stepCount}
-        trailing={<Icon glyph={isExpanded ? ChevronDown : ChevronRight} />}
+        trailing={<Icon glyph={isExpanded ? ChevronUp : ChevronDown} />}
       />
     </Touchable>
   );

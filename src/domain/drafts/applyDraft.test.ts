@@ -92,6 +92,14 @@ test('a confirmed new member is created and assigned', () => {
   expect(members[1]).toMatchObject({ name: 'Ravi', id: steps[0].assigneeId });
 });
 
+test('a new member whose name is cut at a space is still assigned', () => {
+  const assignee = `${'x'.repeat(39)} y`;
+
+  const { steps, members } = applyToProject({ steps: [{ title: 'X', assignee }] });
+
+  expect(steps[0].assigneeId).toBe(members.at(-1).id);
+});
+
 test('a declined new member leaves only their own steps unassigned', () => {
   const draft = {
     steps: [

@@ -203,6 +203,17 @@ describe('revisions', () => {
     expect(result.error).toMatch(/B has started.*Brief/);
   });
 
+  test('refuses to link a started step to an elapsed delay step that becomes work', () => {
+    const steps = buildSteps('w:1 b:1', { w: { kind: 'delay' }, b: { startedAt: MONDAY_0900 } });
+
+    const result = planRevision(buildProject({ steps }), [
+      { id: 'w', title: 'W', kind: 'work' },
+      { id: 'b', title: 'B', after: ['w'] },
+    ]);
+
+    expect(result.error).toMatch(/B has started.*W/);
+  });
+
   test('appends only the steps that are not stored', () => {
     const plan = unwrapResult(
       planRevision(project, [keptA, { title: 'D', after: ['a', 'c'] }], 'append'),

@@ -21,7 +21,7 @@ interface KeptStep {
 }
 
 function clampText(text: string, maxLength: number, label: string): Adjusted<string> {
-  const value = truncateText(text, maxLength);
+  const value = truncateText(text, maxLength).trimEnd();
   return value === text
     ? { value }
     : { value, adjustment: `${label} cut to ${maxLength} characters` };
@@ -58,7 +58,7 @@ function planEstimate(estHours: number | undefined, kept?: KeptStep): Adjusted<n
 function planKind(kind: Step['kind'] | undefined, kept?: KeptStep): Adjusted<Step['kind']> {
   const value = kind ?? kept?.step.kind ?? 'work';
   if (!kept?.lockedFields.kind || value === kept.step.kind) return { value };
-  const adjustment = `Already started, so it ${value === 'delay' ? 'can’t become' : 'stays'} a wait`;
+  const adjustment = `Work has begun, so it ${value === 'delay' ? 'can’t become' : 'stays'} a wait`;
   return { value: kept.step.kind, adjustment };
 }
 

@@ -1,4 +1,5 @@
 import { groupBy } from '../groupBy';
+import { isRecordLate } from '../model/lookups';
 import type { Project } from '../model/project';
 import { getSchedule } from '../schedule/getSchedule';
 import { getMedian, getSum } from '../statistics';
@@ -57,7 +58,7 @@ function summarizeStep(outcomes: readonly [StepOutcome, ...StepOutcome[]]): Step
     lineageId: outcomes[0].lineageId,
     title: outcomes[0].stepTitle,
     runCount: outcomes.length,
-    lateCount: outcomes.filter((outcome) => outcome.actualHours > outcome.estHours).length,
+    lateCount: outcomes.filter(isRecordLate).length,
     estHours,
     actualHours,
     overrunHours: actualHours - estHours,

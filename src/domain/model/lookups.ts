@@ -1,5 +1,4 @@
 import { memoizeByIdentity } from '../memoize';
-import { HOUR_MS } from '../time';
 import type { Member, Project, RunRecord, Step } from './project';
 
 const indexSteps = memoizeByIdentity(
@@ -24,9 +23,9 @@ export function findCurrentRecord(project: Project, stepId: string): RunRecord |
   return project.runRecords.find((record) => record.stepId === stepId && record.rework === null);
 }
 
-/** Compares whole milliseconds: in floating point, 100 / 60 is greater than 1 + 40 / 60. */
+/** Compares whole minutes, as displayed, so that "1h of 1h" is never late. */
 export function isRecordLate(record: Pick<RunRecord, 'actualHours' | 'estHours'>): boolean {
-  return Math.round(record.actualHours * HOUR_MS) > Math.round(record.estHours * HOUR_MS);
+  return Math.round(record.actualHours * 60) > Math.round(record.estHours * 60);
 }
 
 export function hasWorkBegun(project: Project): boolean {

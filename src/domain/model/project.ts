@@ -36,7 +36,7 @@ const stepSchema = z.object({
   resumption: z.nullable(z.object({ resumedAt: instantSchema, priorHours: hoursSchema })),
 });
 
-/** One finished attempt at a work step. It is late when `actualHours > estHours`. */
+/** One finished attempt at a work step. `isRecordLate` derives its late flag. */
 const runRecordSchema = z.object({
   id: idSchema,
   stepId: z.nullable(idSchema),

@@ -48,6 +48,10 @@ test('a step corrected to exactly its estimate is not late', () => {
   expect(isRecordLate(record)).toBe(false);
 });
 
+test('an overrun that displays as 0m is not late', () => {
+  expect(isRecordLate({ estHours: 1, actualHours: 1 + 2 / 3600 })).toBe(false);
+});
+
 test('an earlier start makes an in-progress step late', () => {
   const project = correctStepA(runSteps(chain, 'a 17:30'), '09:00');
 

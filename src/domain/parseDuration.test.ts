@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { formatDuration } from './format/quantities';
-import { parseDuration } from './parseDuration';
+import { parseDuration, parseEstimate } from './parseDuration';
 
 const FUZZ_OPTIONS = { seed: 20270111, numRuns: 2000 };
 
@@ -57,4 +57,23 @@ test('returns an error or finite, non-negative hours for any text', () => {
   });
 
   fc.assert(property, FUZZ_OPTIONS);
+});
+
+describe('parseEstimate', () => {
+  test.each([
+    ['90m', 1.5],
+    ['3 days', 72],
+    ['1,5d', 36],
+    ['2 Weeks', 336],
+  ])('parses %j as %d hours for a delay step', (text, expectedHours) => {
+    expect(parseEstimate(text, 'delay').value).toBe(expectedHours);
+  });
+
+  test('refuses days for a work step', () => {
+    expect(parseEstimate('3 days', 'work').ok).toBe(false);
+  });
+
+  test('gives days as an example for a delay step', () => {
+    expect(parseEstimate('soon', 'delay').error).toContain('3 days');
+  });
 });

@@ -1,3 +1,4 @@
+import type { Step } from './model/project';
 import { createFailure, createSuccess, type Result } from './result';
 import { collapseWhitespace } from './text';
 
@@ -14,15 +15,22 @@ const DURATION_PATTERNS = [
   /^(\d{1,9}):([0-5]\d)(?::([0-5]\d))?$/,
 ];
 
+/** Group 1 is the count and group 2 the unit. */
+const ELAPSED_DAYS_PATTERN = new RegExp(`^${DECIMAL} ?(d|days?|w|weeks?)$`);
+
+function normalizeText(text: string): string {
+  // Only full-width forms are normalized, since NFKC would also read "2²" as 22.
+  const asciiText = text.replace(FULL_WIDTH_FORMS, (forms) => forms.normalize('NFKC'));
+  return collapseWhitespace(asciiText).toLowerCase();
+}
+
 function parseDecimal(text = '0'): number {
   return Number(text.replace(',', '.'));
 }
 
 /** Parses `1.5`, `1,5`, `1:30`, `90m`, `1h 30m` or `2 hours` into hours, with no range check. */
 export function parseDuration(text: string): Result<number> {
-  // Only full-width forms are normalized, since NFKC would also read "2²" as 22.
-  const asciiText = text.replace(FULL_WIDTH_FORMS, (forms) => forms.normalize('NFKC'));
-  const normalizedText = collapseWhitespace(asciiText).toLowerCase();
+  const normalizedText = normalizeText(text);
   for (const pattern of DURATION_PATTERNS) {
     const match = pattern.exec(normalizedText);
     if (!match) continue;
@@ -32,4 +40,13 @@ export function parseDuration(text: string): Result<number> {
     );
   }
   return createFailure('Enter hours or minutes, such as 1.5, 1:30, 90m or 1h 30m.');
+}
+
+/** Also accepts days and weeks for a delay step, whose day always has 24 hours. */
+export function parseEstimate(text: string, kind: Step['kind']): Result<number> {
+  const hours = parseDuration(text);
+  if (hours.ok || kind === 'work') return hours;
+  const [, count, unit] = ELAPSED_DAYS_PATTERN.exec(normalizeText(text)) ?? [];
+  if (unit === undefined) return createFailure('Enter hours or days, such as 12h or 3 days.');
+  return createSuccess(parseDecimal(count) * (unit.startsWith('w') ? 7 : 1) * 24);
 }

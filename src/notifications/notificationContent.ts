@@ -1,4 +1,4 @@
-import { formatDuration } from '../domain/format/quantities';
+import { formatEstimate } from '../domain/format/stepLabels';
 import { findMember } from '../domain/model/lookups';
 import type { Comment, Project, Step } from '../domain/model/project';
 import type { AppNotification } from '../services/notificationCenter';
@@ -63,12 +63,12 @@ export function createLateStartNotification(project: Project, step: Step) {
 
 export function createLateFinishNotification(project: Project, step: Step) {
   const name = getAssigneeName(project, step) ?? 'This step';
-  const detail = `${name} has used the ${formatDuration(step.estHours)} planned`;
+  const detail = `${name} has used the ${formatEstimate(step)} planned`;
   return createStepNotification('lateFinish', project, step, 'Running late', detail);
 }
 
 export function createDelayEndNotification(project: Project, step: Step) {
-  const detail = `Waited ${formatDuration(step.estHours)}`;
+  const detail = `Waited ${formatEstimate(step)}`;
   return createStepNotification('delayEnd', project, step, 'The wait is over', detail);
 }
 

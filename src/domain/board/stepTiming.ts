@@ -25,7 +25,7 @@ export function describeTiming(
   const estimate = formatDuration(step.estHours);
   switch (status) {
     case 'done':
-      return `took ${formatDuration(spentHours)}`;
+      return `took ${step.kind === 'delay' ? formatElapsedTime(spentHours) : formatDuration(spentHours)}`;
     case 'in_progress':
       if (step.kind === 'delay') return `${formatElapsedTime((plannedEnd - now) / HOUR_MS)} left`;
       return isLate ? formatDuration(spentHours) : `${formatDuration(spentHours)} of ${estimate}`;

@@ -1,4 +1,4 @@
-import { formatDuration } from '../format/quantities';
+import { formatEstimate } from '../format/stepLabels';
 import type { Step } from '../model/project';
 import { getNameKey } from '../text';
 import { quoteText } from './draftErrors';
@@ -22,7 +22,7 @@ export function describeStepChanges(previous: AssignedStep, current: AssignedSte
     before.title !== after.title && `Was ${quoteText(before.title)}`,
     before.kind !== after.kind && (after.kind === 'delay' ? 'Now a wait' : 'No longer a wait'),
     isReassigned && (previousName === null ? 'Was unassigned' : `Was with ${previousName}`),
-    before.estHours !== after.estHours && `Was ${formatDuration(before.estHours)}`,
+    before.estHours !== after.estHours && `Was ${formatEstimate(before)}`,
     !haveSameIds(before.predecessorIds, after.predecessorIds) && 'New links',
     before.notes !== after.notes && 'New notes',
   ].filter((change) => change !== false);

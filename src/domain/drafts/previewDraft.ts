@@ -1,5 +1,5 @@
-import { formatDuration, formatNameList } from '../format/quantities';
-import { getAssigneeLabel } from '../format/stepLabels';
+import { formatNameList } from '../format/quantities';
+import { formatEstimate, getAssigneeLabel } from '../format/stepLabels';
 import { findStep } from '../model/lookups';
 import type { Project } from '../model/project';
 import { createFailure, createSuccess, type Result } from '../result';
@@ -40,7 +40,7 @@ function createStepRows(project: Project, plan: DraftPlan, hasMarks: boolean): P
     );
     const details = [
       assigneeName ?? getAssigneeLabel(project, { ...step, assigneeId: null }),
-      formatDuration(step.estHours),
+      formatEstimate(step),
       ...(links.length > 0 ? [`After ${formatNameList(links, MAX_LISTED_LINK_COUNT)}`] : []),
     ];
     return {
@@ -59,7 +59,7 @@ function createRemovedRows(project: Project, plan: DraftPlan): PreviewRow[] {
     key: step.id,
     rowNumber: null,
     title: step.title,
-    details: `${getAssigneeLabel(project, step)} · ${formatDuration(step.estHours)}`,
+    details: `${getAssigneeLabel(project, step)} · ${formatEstimate(step)}`,
     mark: 'removed',
     remarks: [],
   }));

@@ -29,7 +29,7 @@ test.each([
   ['B, C and 2 more are ready but unassigned', 'a:1 b:1:a c:1:a d:1:a e:1:a', {}],
   ['Handed to Mina: B. C is ready but unassigned', 'a:1 b:1:a c:1:a', { b: MINA }],
   ['C still waits for B', 'a:1 b:1 c:1:a+b', { c: MINA }],
-  ['Wait started: W (48h)', 'a:1 w:48:a b:1:w', { w: DELAY, b: MINA }],
+  ['Wait started: W (2 days)', 'a:1 w:48:a b:1:w', { w: DELAY, b: MINA }],
   ['Handed to Jun: B. Wait started: W (2h)', 'a:1 w:2:a b:1:a', { w: DELAY, b: JUN }],
   ['Step finished. 1 step to go', 'a:1 b:1', { b: MINA }],
   ['Project complete', 'a:1', {}],

@@ -1,4 +1,5 @@
-import { formatCount, formatDuration, formatNameList } from '../format/quantities';
+import { formatCount, formatNameList } from '../format/quantities';
+import { formatEstimate } from '../format/stepLabels';
 import { findMember, findStep, findSteps } from '../model/lookups';
 import type { Project, Step } from '../model/project';
 import { getSchedule } from '../schedule/getSchedule';
@@ -31,7 +32,7 @@ function describeUnassignedSteps(steps: Step[]): string | null {
 
 function describeStartedDelays(steps: Step[]): string | null {
   if (steps.length === 0) return null;
-  const labels = steps.map((step) => `${step.title} (${formatDuration(step.estHours)})`);
+  const labels = steps.map((step) => `${step.title} (${formatEstimate(step)})`);
   return `${steps.length === 1 ? 'Wait' : 'Waits'} started: ${formatNameList(labels)}`;
 }
 

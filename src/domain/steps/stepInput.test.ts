@@ -97,6 +97,18 @@ describe('validateStepForm', () => {
     expect(validateEditedStep(source, 'a', {}).value.estHours).toBe(1.234);
   });
 
+  test('shows the estimate of a long delay step in days', () => {
+    const [step] = buildSteps('w:240', { w: { kind: 'delay' } });
+
+    expect(getStepFormValues(project, step).estHours).toBe('10 days');
+  });
+
+  test('refuses an estimate in days once the delay step becomes work', () => {
+    const source = buildProject({ steps: buildSteps('w:240', { w: { kind: 'delay' } }) });
+
+    expect(validateEditedStep(source, 'w', { kind: 'work' }).error).toHaveProperty('estHours');
+  });
+
   test('gives a delay step no assignee', () => {
     expect(validateNewStep({ kind: 'delay', assigneeId: 'mina' }).value.assigneeId).toBeNull();
   });

@@ -1,10 +1,11 @@
 import { addDays } from 'date-fns/addDays';
 import { formatDuration } from '../format/quantities';
+import { formatEstimate } from '../format/stepLabels';
 import { groupBy } from '../groupBy';
 import { MAX_EST_HOURS, MAX_LENGTH, MIN_EST_HOURS } from '../limits';
 import { findMember, findStep } from '../model/lookups';
 import type { Project, Step } from '../model/project';
-import { parseDuration } from '../parseDuration';
+import { parseEstimate } from '../parseDuration';
 import { createFailure, createSuccess, type FieldErrors, type Result } from '../result';
 import { getSchedule } from '../schedule/getSchedule';
 import { getDescendantIds } from '../stepGraph';
@@ -39,7 +40,7 @@ export function getStepFormValues(project: Project, step: Step | null): StepForm
     kind: step?.kind ?? 'work',
     title: step?.title ?? '',
     assigneeId: step?.assigneeId ?? null,
-    estHours: formatDuration(step?.estHours ?? DEFAULT_EST_HOURS),
+    estHours: step ? formatEstimate(step) : formatDuration(DEFAULT_EST_HOURS),
     predecessorIds: step?.predecessorIds ?? project.steps.slice(-1).map(({ id }) => id),
     earliestStartAt: step?.earliestStartAt ?? null,
     notes: step?.notes ?? '',
@@ -109,10 +110,13 @@ export function validateEstimateRange(hours: number): Result<number> {
   );
 }
 
-function validateEstimate(text: string, step: Step | null): Result<number> {
+function validateEstimate(
+  { kind, estHours: text }: StepFormValues,
+  step: Step | null,
+): Result<number> {
   // The form shows whole minutes, so parsing untouched text could alter the stored estimate.
-  if (step && text === formatDuration(step.estHours)) return createSuccess(step.estHours);
-  const hours = parseDuration(text);
+  if (step && text === formatEstimate({ ...step, kind })) return createSuccess(step.estHours);
+  const hours = parseEstimate(text, kind);
   return hours.ok ? validateEstimateRange(hours.value) : hours;
 }
 
@@ -151,7 +155,7 @@ export function validateStepForm(
   const lockedFields = getLockedFields(project, step, now);
   const assignee = values.kind === 'work' ? findMember(project, values.assigneeId) : undefined;
   const title = collapseWhitespace(values.title);
-  const estHours = validateEstimate(values.estHours, step);
+  const estHours = validateEstimate(values, step);
   return combineFieldResults<StepInput>({
     kind: rejectLockedChange(createSuccess(values.kind), step?.kind, lockedFields.kind),
     title: validateRequiredText(title, MAX_LENGTH.stepTitle, 'Give the step a title.'),

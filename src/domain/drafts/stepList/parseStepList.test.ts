@@ -109,6 +109,10 @@ describe('tables', () => {
     expect(parseSteps('title,type\nDry,Wait')[0].kind).toBe('delay');
   });
 
+  test('reads the days of a delay step', () => {
+    expect(parseSteps('title,type,hours\nDry,Wait,3 days')[0].estHours).toBe(72);
+  });
+
   test('keeps line breaks in notes', () => {
     expect(parseSteps('title,notes\r\nWrite,"One\r\nTwo"')[0].notes).toBe('One\nTwo');
   });

@@ -1,4 +1,4 @@
-import { parseDuration } from '../../parseDuration';
+import { parseDuration, parseEstimate } from '../../parseDuration';
 import { createFailure, createSuccess, type Result } from '../../result';
 import { formatRowLabel, quoteText } from '../draftErrors';
 import type { StepDraft } from '../types';
@@ -15,8 +15,12 @@ const PLACEHOLDER = /^(?:[-–—?]*|#?n\/a|none|null|tbd|unassigned)$/i;
 const BARE_NUMBER = /^[\d.,]+$/;
 
 /** A bare number takes its unit from the header, as in "Duration (min)". */
-function parseEstimate(cell: string, header: string): Result<number> {
-  if (!BARE_NUMBER.test(cell)) return parseDuration(cell);
+function parseHoursCell(
+  cell: string,
+  header: string,
+  kind: StepDraft['kind'] = 'work',
+): Result<number> {
+  if (!BARE_NUMBER.test(cell)) return parseEstimate(cell, kind);
   if (/\b(?:d|days?|weeks?)\b/i.test(header)) {
     return createFailure(`The column ${quoteText(header)} is not in hours. Convert it to hours.`);
   }
@@ -50,7 +54,7 @@ export function parseTableRow(
 
   const estimate = getValue('hours');
   if (estimate === undefined) return createSuccess(step);
-  const estHours = parseEstimate(estimate, getCell('hours', headers));
+  const estHours = parseHoursCell(estimate, getCell('hours', headers), step.kind);
   return estHours.ok
     ? createSuccess({ ...step, estHours: estHours.value })
     : createFailure(

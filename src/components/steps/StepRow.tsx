@@ -1,12 +1,14 @@
+import CornerUpLeft from 'lucide-react-native/icons/corner-up-left';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import { StyleSheet, View } from 'react-native';
 import { describeLateness, describeTiming } from '../../domain/board/stepTiming';
 import { getAssigneeLabel } from '../../domain/format/stepLabels';
 import type { Project } from '../../domain/model/project';
 import type { ScheduledStep } from '../../domain/schedule/types';
+import { findPendingRework } from '../../domain/steps/pendingRework';
 import type { Instant } from '../../domain/time';
 import { Button } from '../../ui/Button';
-import { Icon } from '../../ui/Icon';
+import { Icon, type IconGlyph } from '../../ui/Icon';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { Text } from '../../ui/Text';
 import { useTimeFormatter } from '../hooks/useTimeFormatter';
@@ -36,7 +38,21 @@ export function StepRow(props: StepRowProps) {
   const { step, status, isLate, spentHours } = entry;
   const formatter = useTimeFormatter();
   const lateness = describeLateness(entry, now);
-  const hasProgressBar = status === 'in_progress' || isLeaving;
+  const reworkReason = findPendingRework(project, step.id)?.reason;
+  const details = [
+    (status === 'in_progress' || isLeaving) && (
+      <ProgressBar
+        key="progress"
+        fraction={isLeaving ? 1 : spentHours / step.estHours}
+        color={isLeaving ? 'success' : isLate ? 'danger' : 'accent'}
+      />
+    ),
+    reworkReason ? (
+      <Hint key="rework" icon={CornerUpLeft} text={`Sent back: “${reworkReason}”`} />
+    ) : (
+      hint && <Hint key="pastRun" icon={Lightbulb} text={hint} />
+    ),
+  ].filter(Boolean);
 
   return (
     <StepRowFrame
@@ -66,16 +82,7 @@ export function StepRow(props: StepRowProps) {
         </>
       }
       action={renderAction(props)}
-      detail={
-        hasProgressBar ? (
-          <ProgressBar
-            fraction={isLeaving ? 1 : spentHours / step.estHours}
-            color={isLeaving ? 'success' : isLate ? 'danger' : 'accent'}
-          />
-        ) : (
-          hint && <PastRunHint text={hint} />
-        )
-      }
+      detail={details.length > 0 && details}
     />
   );
 }
@@ -104,10 +111,10 @@ function renderAction({
   );
 }
 
-function PastRunHint({ text }: { text: string }) {
+function Hint({ icon, text }: { icon: IconGlyph; text: string }) {
   return (
     <View style={styles.hint}>
-      <Icon glyph={Lightbulb} color="accent" size={16} />
+      <Icon glyph={icon} color="accent" size={16} />
       <Text variant="caption" color="textSecondary" numberOfLines={3} style={styles.hintText}>
         {text}
       </Text>

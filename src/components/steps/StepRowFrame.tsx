@@ -77,6 +77,7 @@ const styles = StyleSheet.create({
   texts: { flex: 1, gap: 1 },
   action: { paddingVertical: SPACE.sm },
   detail: {
+    gap: SPACE.sm,
     marginTop: -SPACE.xs,
     paddingLeft: SPACE.lg + AVATAR_COLUMN_WIDTH,
     paddingRight: SPACE.lg,

@@ -1,9 +1,6 @@
 import type { Project } from '../model/project';
 import type { Schedule, ScheduledStep, StepStatus } from '../schedule/types';
 import { getSuccessorIds } from '../stepGraph';
-import { MINUTE_MS, type Instant } from '../time';
-
-const RECENT_HANDOFF_MS = 15 * MINUTE_MS;
 
 export interface BoardSections {
   inProgressSteps: ScheduledStep[];
@@ -39,12 +36,4 @@ export function getBoardSections(
     laterSteps: waitingSteps.filter(({ step }) => !successorIds.has(step.id)),
     doneSteps: filterSteps('done'),
   };
-}
-
-/** Whether a predecessor's end made the step ready within the last quarter of an hour. */
-export function isRecentHandoff({ step, status, readyAt }: ScheduledStep, now: Instant): boolean {
-  const followsPredecessor = step.predecessorIds.length > 0 && readyAt !== step.unblockedAt;
-  // `now` is the last clock tick, so a Finish can be up to a minute after it.
-  const isRecent = readyAt <= now + MINUTE_MS && now - readyAt < RECENT_HANDOFF_MS;
-  return status === 'ready' && followsPredecessor && isRecent;
 }

@@ -2,7 +2,7 @@ import { formatDuration, formatElapsedTime } from '../format/quantities';
 import type { TimeFormatter } from '../format/timeFormatter';
 import type { ScheduledStep } from '../schedule/types';
 import { HOUR_MS, MINUTE_MS, type Instant } from '../time';
-import { isRecentHandoff } from './boardSections';
+import { isRecentHandoff } from './recentHandoffs';
 
 const ONE_MINUTE_HOURS = 1 / 60;
 

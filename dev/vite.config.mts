@@ -5,8 +5,12 @@ import { createWorkletsPlugin } from './workletsPlugin.mts';
 const EXTENSIONS = ['.web.tsx', '.web.ts', '.web.js', '.mjs', '.tsx', '.ts', '.js', '.json'];
 const MODULE_TYPES = { '.js': 'jsx' } as const;
 
+// A script's run has a directory of its own, so that it shares no files with `npm run dev`.
+const runDirectory = process.env.PREVIEW_RUN_DIRECTORY;
+
 export default defineConfig(({ mode }) => ({
   root: import.meta.dirname,
+  cacheDir: runDirectory,
   define: { __DEV__: mode !== 'production', global: 'globalThis' },
   plugins: [createWorkletsPlugin()],
   resolve: {
@@ -21,7 +25,7 @@ export default defineConfig(({ mode }) => ({
     },
   },
   build: {
-    outDir: `../dist/preview-${mode}`,
+    outDir: `${runDirectory ?? '../dist'}/preview`,
     emptyOutDir: true,
     minify: mode === 'production',
     reportCompressedSize: false,

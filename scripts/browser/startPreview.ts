@@ -1,9 +1,12 @@
 import { execFileSync, spawn, type SpawnOptions } from 'node:child_process';
 import { once } from 'node:events';
+import { mkdirSync, mkdtempSync, rmSync } from 'node:fs';
 import { createServer, type AddressInfo } from 'node:net';
+import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 const VITE_COMMAND = 'node_modules/vite/bin/vite.js';
+const VITE_CACHE_DIRECTORY = path.resolve('node_modules/.vite');
 
 async function findFreePort(): Promise<number> {
   const server = createServer().listen(0, '127.0.0.1');
@@ -27,9 +30,11 @@ export async function startPreview(kind: 'dev-server' | 'development' | 'product
     '--mode',
     mode,
   ];
+  mkdirSync(VITE_CACHE_DIRECTORY, { recursive: true });
+  const runDirectory = mkdtempSync(path.join(VITE_CACHE_DIRECTORY, 'run-'));
   // Jest sets NODE_ENV to "test", which Vite would hand to React.
   const options: SpawnOptions = {
-    env: { ...process.env, NODE_ENV: mode },
+    env: { ...process.env, NODE_ENV: mode, PREVIEW_RUN_DIRECTORY: runDirectory },
     stdio: ['ignore', 'ignore', 'inherit'],
   };
   if (kind !== 'dev-server')
@@ -43,7 +48,10 @@ export async function startPreview(kind: 'dev-server' | 'development' | 'product
     [VITE_COMMAND, command, ...commonArguments, ...addressArguments],
     options,
   );
-  const stop = () => void server.kill();
+  function stop() {
+    server.kill();
+    rmSync(runDirectory, { recursive: true, force: true });
+  }
   process.once('exit', stop);
 
   const url = `http://127.0.0.1:${port}/`;

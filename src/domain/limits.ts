@@ -15,3 +15,6 @@ export const MAX_LENGTH = {
   stepNotes: 2000,
   comment: 1000,
 } as const;
+
+export const STEP_LIMIT_MESSAGE = `A project can have up to ${MAX_STEP_COUNT} steps.`;
+export const MEMBER_LIMIT_MESSAGE = `A project can have up to ${MAX_MEMBER_COUNT} members.`;

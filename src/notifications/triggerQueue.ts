@@ -1,3 +1,4 @@
+import { findPartitionIndex } from '../domain/collections';
 import type { Instant } from '../domain/time';
 import type { PendingNotification } from '../services/notificationCenter';
 
@@ -13,24 +14,12 @@ export function createTriggerQueue() {
   const sortedNotifications: PendingNotification[] = [];
   const notificationsByProjectId = new Map<string, readonly PendingNotification[]>();
 
-  /** Binary search for the first entry of which `precedes` is false. */
-  function findPartitionIndex(precedes: (entry: PendingNotification) => boolean): number {
-    let low = 0;
-    let high = sortedNotifications.length;
-    while (low < high) {
-      const middle = (low + high) >>> 1;
-      if (precedes(sortedNotifications[middle] as PendingNotification)) low = middle + 1;
-      else high = middle;
-    }
-    return low;
-  }
-
   function findSortedIndex(notification: PendingNotification): number {
-    return findPartitionIndex((entry) => isEarlier(entry, notification));
+    return findPartitionIndex(sortedNotifications, (entry) => isEarlier(entry, notification));
   }
 
   function countElapsed(now: Instant): number {
-    return findPartitionIndex(({ triggerAt }) => triggerAt <= now);
+    return findPartitionIndex(sortedNotifications, ({ triggerAt }) => triggerAt <= now);
   }
 
   return {

@@ -5,7 +5,6 @@ import { createNotificationMiddleware } from './notifications/notificationMiddle
 import { rootReducer } from './rootReducer';
 import { createPersistenceMiddleware } from './storage/persistenceMiddleware';
 import { loadStoredData } from './storage/storageThunks';
-import { removeTemporaryFiles } from './temporaryFileThunks';
 
 /** The store, with the stored data already loaded. */
 export function createStore(services: Services) {
@@ -22,7 +21,6 @@ export function createStore(services: Services) {
   });
   store.dispatch(clockTicked(services.clock.getNow()));
   void store.dispatch(loadStoredData());
-  void store.dispatch(removeTemporaryFiles());
   return store;
 }
 

@@ -1,9 +1,7 @@
-import { createFakeServices } from '../../dev/fakes/createFakeServices';
-import { seedStorage } from '../../dev/scenarios/seedStorage';
-import { buildProject, buildSteps, MONDAY_0900 } from '../../test/support/builders';
+import { launchApp, setUpApp } from '../../test/storage/support';
+import { buildProject, buildSteps } from '../../test/support/builders';
 import { MAX_FILE_BYTES } from '../domain/limits';
 import { deleteStep } from '../domain/steps/stepEdits';
-import { createStore } from './createStore';
 import { addFile, deleteFile, shareFile } from './fileThunks';
 import { updateProject } from './projectThunks';
 import { selectProject } from './selectors';
@@ -11,16 +9,8 @@ import { deleteProject } from './storage/storageThunks';
 
 const PHOTO = { name: 'Site.jpg', mimeType: 'image/jpeg', content: 'pixels' };
 
-async function launchStore(services) {
-  const store = createStore(services);
-  await new Promise(setImmediate);
-  return store;
-}
-
 async function setUpProject() {
-  const services = createFakeServices({ now: MONDAY_0900 });
-  seedStorage(services.storage, { projects: [buildProject({ steps: buildSteps('a:1') })] });
-  const store = await launchStore(services);
+  const { services, store } = await setUpApp([buildProject({ steps: buildSteps('a:1') })]);
   const addFrom = (source) =>
     store.dispatch(addFile({ projectId: 'project', stepId: 'a' }, source, () => {}));
   return {
@@ -135,7 +125,7 @@ test('a shared copy outlives the share sheet, until the next launch', async () =
   const [{ path }] = sharing.sharedFiles;
   expect(fileSystem.listPaths()).toContain(path);
 
-  await launchStore(services);
+  await launchApp(services);
   expect(fileSystem.listPaths()).not.toContain(path);
 });
 

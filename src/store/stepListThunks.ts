@@ -1,6 +1,8 @@
 import { STEP_LIST_SIZE_ERROR } from '../domain/drafts/stepList/parseStepList';
+import { STORAGE_FULL_MESSAGE } from '../domain/files/diskSpace';
 import { MAX_STEP_LIST_BYTES } from '../domain/limits';
 import { createFailure, createSuccess, type Result } from '../domain/result';
+import { discardPath } from './temporaryFileThunks';
 import type { AppThunk } from './types';
 
 const READ_ERROR = 'The file couldn’t be read. Try again, or copy its text and paste it.';
@@ -16,9 +18,7 @@ export function pickStepListFile(): AppThunk<Promise<Result<StepListFile> | null
     const picked = await mediaPicker.pickDocument(MAX_STEP_LIST_BYTES);
     if (picked.status === 'cancelled') return null;
     if (picked.status === 'too_large') return createFailure(STEP_LIST_SIZE_ERROR);
-    if (picked.status === 'storage_full') {
-      return createFailure('There is no room on this phone to open the file. Free up some space.');
-    }
+    if (picked.status === 'storage_full') return createFailure(STORAGE_FULL_MESSAGE);
     if (picked.status !== 'picked') return createFailure(READ_ERROR);
 
     const { name, path } = picked.file;
@@ -27,8 +27,7 @@ export function pickStepListFile(): AppThunk<Promise<Result<StepListFile> | null
     } catch {
       return createFailure(READ_ERROR);
     } finally {
-      // The system clears the temporary directory, so a failed removal is not reported.
-      await fileSystem.removePath(path).catch(() => {});
+      await discardPath(fileSystem, path);
     }
   };
 }

@@ -4,10 +4,9 @@ import { findInvariantViolation } from '../../src/domain/projects/invariants';
 import { getSchedule } from '../../src/domain/schedule/getSchedule';
 import { findBlockingPredecessor } from '../../src/domain/steps/rework';
 import { listScheduleNotifications } from '../../src/notifications/scheduleNotifications';
+import { MAX_PENDING_COUNT } from '../../src/notifications/updateNotificationCenter';
 import { loadProjects } from '../../src/persistence/loadDocuments';
 import { readAttachments } from '../storage/support';
-
-const MAX_PENDING_COUNT = 50;
 
 const compareIds = (first, second) => (first.id < second.id ? -1 : 1);
 

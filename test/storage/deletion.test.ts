@@ -34,7 +34,7 @@ function fillDiskWithFiles(services) {
 }
 
 describe('deleting a project', () => {
-  test('acceptance 11: the project, its steps and its files are gone from storage', async () => {
+  test('removes its keys from both instances, and its files', async () => {
     const { services, store } = await setUpApp([KITCHEN, GARDEN]);
 
     await store.dispatch(deleteProject('kitchen'));

@@ -62,3 +62,13 @@ export function convertToInstant(timeZone: string, wallTime: WallTime): Instant 
   const byLaterOffset = wallTime - getUtcOffset(timeZone, wallTime + DAY_MS);
   return convertToWallTime(timeZone, byLaterOffset) === wallTime ? byLaterOffset : byEarlierOffset;
 }
+
+export function isKnownTimeZone(timeZone: string): boolean {
+  try {
+    getUtcOffset(timeZone, 0);
+    return true;
+  } catch {
+    // Intl throws a RangeError for an unknown `timeZone`.
+    return false;
+  }
+}

@@ -1,4 +1,4 @@
-import { MAX_STEP_COUNT } from '../limits';
+import { STEP_LIMIT_MESSAGE } from '../limits';
 import { collapseWhitespace, truncateText } from '../text';
 import type { StepDraft } from './types';
 
@@ -18,5 +18,5 @@ export function formatRowLabel({ title, sourceRow }: StepDraft, index = 0): stri
 }
 
 export function formatStepLimitError(stepCount: number): string {
-  return `A project holds up to ${MAX_STEP_COUNT} steps. This would make ${stepCount}.`;
+  return `${STEP_LIMIT_MESSAGE} This would make ${stepCount}.`;
 }

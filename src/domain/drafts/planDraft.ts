@@ -1,4 +1,4 @@
-import { MAX_MEMBER_COUNT, MAX_STEP_COUNT } from '../limits';
+import { MAX_MEMBER_COUNT, MAX_STEP_COUNT, MEMBER_LIMIT_MESSAGE } from '../limits';
 import { findMember, findStep } from '../model/lookups';
 import type { Project, Step } from '../model/project';
 import { createFailure, createSuccess, type Result } from '../result';
@@ -122,9 +122,7 @@ export function planDraft(
 
   const memberCount = project.members.length + newMemberNames.length;
   if (memberCount > MAX_MEMBER_COUNT) {
-    return createFailure(
-      `A project holds up to ${MAX_MEMBER_COUNT} members. This would make ${memberCount}.`,
-    );
+    return createFailure(`${MEMBER_LIMIT_MESSAGE} This would make ${memberCount}.`);
   }
 
   const rowIds = new Set(rows.value.map((row) => row.id));

@@ -1,3 +1,4 @@
+import { OFFICE_HOURS } from '../projects/calendarInput';
 import type { ExampleProcess } from './types';
 
 export const KITCHEN_REFIT: ExampleProcess = {
@@ -5,7 +6,7 @@ export const KITCHEN_REFIT: ExampleProcess = {
   name: 'Kitchen refit',
   summary: 'Four trades on weekdays, with drying and delivery waits',
   memberNames: ['Theo', 'Ravi', 'Noor', 'Ines'],
-  workingHours: { weekdays: [1, 2, 3, 4, 5], startMinute: 9 * 60, endMinute: 17 * 60 },
+  workingHours: OFFICE_HOURS,
   resourceLeveling: true,
   steps: [
     {

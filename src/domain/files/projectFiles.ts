@@ -2,6 +2,7 @@ import type { ChangeContext } from '../changeContext';
 import { findStep } from '../model/lookups';
 import type { FileItem, Project } from '../model/project';
 import { createFailure, createSuccess, type Result } from '../result';
+import { STEP_DELETED_FAILURE } from '../steps/stepPatches';
 import { getNameKey } from '../text';
 import { joinFileName, splitFileName } from './paths';
 
@@ -52,7 +53,7 @@ export function setFileStep(
 ): Result<Project> {
   const file = findFileItem(project, fileId);
   if (!file) return createFailure('This file was deleted.');
-  if (resolveStepId(project, stepId) !== stepId) return createFailure('This step was deleted.');
+  if (resolveStepId(project, stepId) !== stepId) return STEP_DELETED_FAILURE;
   if (file.stepId === stepId) return createSuccess(project);
   const files = project.files.map((item) => (item === file ? { ...file, stepId } : item));
   return createSuccess({ ...project, files });

@@ -1,4 +1,4 @@
-import { groupBy } from '../groupBy';
+import { groupBy } from '../collections';
 import type { StepOutcome } from '../history/stepOutcomes';
 import { getMean, getMedian, getSum, sortAscending } from '../statistics';
 

@@ -1,4 +1,4 @@
-import { groupBy } from '../groupBy';
+import { groupBy } from '../collections';
 import { getRecentRuns } from '../history/pastRuns';
 import { getRecordedProjects } from '../history/recordSummary';
 import { getStepOutcomes, type StepOutcome } from '../history/stepOutcomes';

@@ -1,4 +1,4 @@
-import { groupBy } from '../groupBy';
+import { groupBy } from '../collections';
 import { isRecordLate } from '../model/lookups';
 import type { Project } from '../model/project';
 import { getSchedule } from '../schedule/getSchedule';

@@ -1,4 +1,4 @@
-import { groupBy } from '../groupBy';
+import { groupBy } from '../collections';
 import { MAX_EST_HOURS, MIN_EST_HOURS } from '../limits';
 import { memoizeByIdentity } from '../memoize';
 import { isRecordLate } from '../model/lookups';

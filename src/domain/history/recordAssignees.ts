@@ -1,4 +1,4 @@
-import { groupBy } from '../groupBy';
+import { groupBy } from '../collections';
 import { memoizeByIdentity } from '../memoize';
 import { findMember } from '../model/lookups';
 import type { Project, RunRecord } from '../model/project';

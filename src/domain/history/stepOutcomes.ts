@@ -1,4 +1,4 @@
-import { groupBy } from '../groupBy';
+import { groupBy } from '../collections';
 import { memoizeByIdentity } from '../memoize';
 import type { Project } from '../model/project';
 import { getSum } from '../statistics';

@@ -1,7 +1,7 @@
-import { mapPreservingIdentity } from '../arrays';
+import { mapPreservingIdentity } from '../collections';
 import type { ChangeContext } from '../changeContext';
 import { formatNameList } from '../format/quantities';
-import { MAX_LENGTH, MAX_MEMBER_COUNT } from '../limits';
+import { MAX_LENGTH, MAX_MEMBER_COUNT, MEMBER_LIMIT_MESSAGE } from '../limits';
 import { findMember } from '../model/lookups';
 import type { Project, Step } from '../model/project';
 import { createFailure, createSuccess, type Result } from '../result';
@@ -29,8 +29,7 @@ export function validateMemberName(
 
 /** Text for the user when `project` cannot take another member. */
 export function getMemberLimitError(project: Project): string | undefined {
-  if (project.members.length < MAX_MEMBER_COUNT) return undefined;
-  return `A project can have up to ${MAX_MEMBER_COUNT} members.`;
+  return project.members.length < MAX_MEMBER_COUNT ? undefined : MEMBER_LIMIT_MESSAGE;
 }
 
 /** The new member is the last of `project.members`. */

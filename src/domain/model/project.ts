@@ -1,5 +1,5 @@
 import * as z from 'zod/mini';
-import { isKnownTimeZone } from './isKnownTimeZone';
+import { isKnownTimeZone } from '../calendar/timeZone';
 
 const idSchema = z.string().check(z.minLength(1));
 const instantSchema = z.number().check(z.gte(-8.64e15), z.lte(8.64e15));

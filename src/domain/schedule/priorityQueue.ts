@@ -1,3 +1,5 @@
+import { findPartitionIndex } from '../collections';
+
 /** A min-priority queue on a sorted array: at 500 items, `splice` costs less than a heap's swaps. */
 export class PriorityQueue<Item> {
   /** In descending order, so that the minimum is last. */
@@ -9,14 +11,8 @@ export class PriorityQueue<Item> {
   }
 
   push(item: Item): void {
-    let low = 0;
-    let high = this.items.length;
-    while (low < high) {
-      const middle = (low + high) >>> 1;
-      if (this.compare(this.items[middle] as Item, item) > 0) low = middle + 1;
-      else high = middle;
-    }
-    this.items.splice(low, 0, item);
+    const index = findPartitionIndex(this.items, (other) => this.compare(other, item) > 0);
+    this.items.splice(index, 0, item);
   }
 
   pop(): Item | undefined {

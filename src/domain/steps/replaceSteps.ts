@@ -1,6 +1,6 @@
-import { mapPreservingIdentity } from '../arrays';
+import { mapPreservingIdentity } from '../collections';
 import type { ChangeContext } from '../changeContext';
-import { MAX_STEP_COUNT } from '../limits';
+import { MAX_STEP_COUNT, STEP_LIMIT_MESSAGE } from '../limits';
 import { findStep, findSteps } from '../model/lookups';
 import type { Baseline, Project, RunRecord, Step } from '../model/project';
 import { createFailure, createSuccess, type Result } from '../result';
@@ -102,9 +102,7 @@ export function replaceSteps(
   steps: Step[],
   { now }: ChangeContext,
 ): Result<Project> {
-  if (steps.length > MAX_STEP_COUNT) {
-    return createFailure(`A project can have up to ${MAX_STEP_COUNT} steps.`);
-  }
+  if (steps.length > MAX_STEP_COUNT) return createFailure(STEP_LIMIT_MESSAGE);
   const editedProject = removeDanglingLinks({ ...project, steps });
   if (sortTopologically(editedProject.steps).length < steps.length) {
     return createFailure('These steps would wait for each other in a loop.');

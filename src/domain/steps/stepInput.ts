@@ -1,7 +1,7 @@
 import { addDays } from 'date-fns/addDays';
 import { formatDuration } from '../format/quantities';
 import { formatEstimate } from '../format/stepLabels';
-import { groupBy } from '../groupBy';
+import { groupBy } from '../collections';
 import { MAX_EST_HOURS, MAX_LENGTH, MIN_EST_HOURS } from '../limits';
 import { findMember, findStep } from '../model/lookups';
 import type { Project, Step } from '../model/project';
@@ -10,8 +10,7 @@ import { createFailure, createSuccess, type FieldErrors, type Result } from '../
 import { getSchedule } from '../schedule/getSchedule';
 import { getDescendantIds } from '../stepGraph';
 import { collapseWhitespace, getNameKey } from '../text';
-import type { Instant } from '../time';
-import { getMinuteOfDay, setMinuteOfDay } from '../timeOfDay';
+import { getMinuteOfDay, setMinuteOfDay, type Instant } from '../time';
 import { combineFieldResults, validateOptionalText, validateRequiredText } from '../validation';
 import { hasRecordedProgress, hasSuccessorProgress, isStepDone } from './stepProgress';
 

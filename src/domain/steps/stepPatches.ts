@@ -1,4 +1,4 @@
-import { mapPreservingIdentity } from '../arrays';
+import { mapPreservingIdentity } from '../collections';
 import type { Project, Step } from '../model/project';
 import { createFailure } from '../result';
 

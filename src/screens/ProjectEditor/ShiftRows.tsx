@@ -5,7 +5,7 @@ import { getWorkingDayHours } from '../../domain/calendar/shifts';
 import { formatDuration } from '../../domain/format/quantities';
 import type { WorkCalendar } from '../../domain/model/project';
 import { getReferenceDay } from '../../domain/projects/calendarInput';
-import { getMinuteOfDay, setMinuteOfDay } from '../../domain/timeOfDay';
+import { getMinuteOfDay, setMinuteOfDay } from '../../domain/time';
 import { Separator } from '../../ui/Card';
 import { FieldError } from '../../ui/Field';
 import { Text } from '../../ui/Text';

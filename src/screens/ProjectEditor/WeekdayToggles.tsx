@@ -1,7 +1,7 @@
 import { useWindowDimensions, View } from 'react-native';
 import { useTimeFormatter } from '../../components/hooks/useTimeFormatter';
 import { getReferenceDay } from '../../domain/projects/calendarInput';
-import { toggleItem } from '../../domain/toggleItem';
+import { toggleItem } from '../../domain/collections';
 import { Text } from '../../ui/Text';
 import { createThemedStyles, MIN_TOUCH_SIZE, RADIUS, SPACE } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';

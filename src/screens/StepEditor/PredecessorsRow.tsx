@@ -5,7 +5,7 @@ import { formatDuration, formatNameList } from '../../domain/format/quantities';
 import { getAssigneeLabel } from '../../domain/format/stepLabels';
 import type { Project, Step } from '../../domain/model/project';
 import { getPredecessorOptions, type PredecessorOption } from '../../domain/steps/stepInput';
-import { toggleItem } from '../../domain/toggleItem';
+import { toggleItem } from '../../domain/collections';
 import { ListRow } from '../../ui/ListRow';
 import { PickerSheet } from '../../ui/sheet/PickerSheet';
 

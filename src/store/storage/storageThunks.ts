@@ -14,7 +14,7 @@ import { getAbsolutePath } from '../../services/fileSystem';
 import { projectDeleted, projectsLoaded } from '../projectsSlice';
 import { selectProjects, selectSettings } from '../selectors';
 import { settingsLoaded } from '../settingsSlice';
-import { discardPath } from '../temporaryFileThunks';
+import { discardPath, removeTemporaryFiles } from '../temporaryFileThunks';
 import type { AppThunk } from '../types';
 import { cleanUpFiles, purgeDeletedProject, removeStaleApiKeys } from './cleanUpThunks';
 import { allDataDeleted, settingsSaved, storageLoaded } from './storageSlice';
@@ -42,6 +42,7 @@ export function loadStoredData(): AppThunk<Promise<boolean>> {
       removeStaleApiKeys(services),
       ...tombstoneIds.map((projectId) => dispatch(purgeDeletedProject(projectId))),
       dispatch(cleanUpFiles()),
+      dispatch(removeTemporaryFiles()),
       discardPath(fileSystem, getRestoreDirectory(fileSystem)),
     ]).then((results) => results.every(({ status }) => status === 'fulfilled'));
   };

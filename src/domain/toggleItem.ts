@@ -1,4 +1,0 @@
-/** `items` without `item` when it is present, otherwise with `item` appended. */
-export function toggleItem<Item>(items: readonly Item[], item: Item): Item[] {
-  return items.includes(item) ? items.filter((other) => other !== item) : [...items, item];
-}

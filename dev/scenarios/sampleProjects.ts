@@ -58,16 +58,26 @@ export function createSpringCatalogue(): Project {
     summary: 'Forty pages, to the printer by the end of the month',
     workingHours: KITCHEN_REFIT.workingHours,
     steps: [
-      { title: 'Choose products', assignee: 'Mina', estHours: 8, after: [] },
-      { title: 'Photograph products', assignee: 'Theo', estHours: 16, after: ['Choose products'] },
-      { title: 'Write descriptions', assignee: 'Theo', estHours: 12, after: ['Choose products'] },
+      { title: 'Choose products', assignee: 'Mina', estHours: 8, predecessorTitles: [] },
+      {
+        title: 'Photograph products',
+        assignee: 'Theo',
+        estHours: 16,
+        predecessorTitles: ['Choose products'],
+      },
+      {
+        title: 'Write descriptions',
+        assignee: 'Theo',
+        estHours: 12,
+        predecessorTitles: ['Choose products'],
+      },
       {
         title: 'Lay out pages',
         assignee: 'Jun',
         estHours: 24,
-        after: ['Photograph products', 'Write descriptions'],
+        predecessorTitles: ['Photograph products', 'Write descriptions'],
       },
-      { title: 'Proofread', assignee: 'Sora', estHours: 6, after: ['Lay out pages'] },
+      { title: 'Proofread', assignee: 'Sora', estHours: 6, predecessorTitles: ['Lay out pages'] },
     ],
   };
   return createSampleProject(

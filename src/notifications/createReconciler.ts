@@ -4,7 +4,7 @@ import type { AppNotification } from '../services/notificationCenter';
 import type { Services } from '../services/services';
 import { listEventNotifications } from './eventNotifications';
 import { isChannelEnabled, isNotificationValid, type NotificationState } from './notificationState';
-import { isPermissionUseful } from './permissionPrompt';
+import { shouldRequestPermission } from './permissionPrompt';
 import { listScheduleNotifications } from './scheduleNotifications';
 import { createTriggerQueue } from './triggerQueue';
 import { MAX_PENDING_COUNT, updateNotificationCenter } from './updateNotificationCenter';
@@ -62,7 +62,7 @@ export function createReconciler(
     const shouldPrompt =
       status === 'undetermined' &&
       changes.some(({ project, event }) =>
-        isPermissionUseful(project, event, getState(), clock.getNow()),
+        shouldRequestPermission(project, event, getState(), clock.getNow()),
       );
     const answer = shouldPrompt ? await permissions.requestPermission('notifications') : status;
     return answer === 'granted';

@@ -34,7 +34,7 @@ function getAssigneeName(project: Project, step: Step): string | undefined {
   return findMember(project, step.assigneeId)?.name;
 }
 
-function getTurnHeadline(project: Project, step: Step): string {
+function getReadyHeadline(project: Project, step: Step): string {
   const name = getAssigneeName(project, step);
   return name ? `${name}’s turn` : 'Ready to start';
 }
@@ -42,7 +42,13 @@ function getTurnHeadline(project: Project, step: Step): string {
 export function createHandoffNotification(project: Project, step: Step, finishedStep: Step) {
   const name = getAssigneeName(project, finishedStep);
   const detail = name ? `${name} finished ${finishedStep.title}` : `${finishedStep.title} is done`;
-  return createStepNotification('workStart', project, step, getTurnHeadline(project, step), detail);
+  return createStepNotification(
+    'workStart',
+    project,
+    step,
+    getReadyHeadline(project, step),
+    detail,
+  );
 }
 
 export function createReworkNotification(project: Project, step: Step, reason: string) {
@@ -52,7 +58,7 @@ export function createReworkNotification(project: Project, step: Step, reason: s
 }
 
 export function createDueNotification(project: Project, step: Step) {
-  const headline = getTurnHeadline(project, step);
+  const headline = getReadyHeadline(project, step);
   return createStepNotification('due', project, step, headline, 'This step can begin now');
 }
 

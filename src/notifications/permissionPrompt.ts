@@ -14,7 +14,7 @@ function hasTimedStep(project: Project, state: NotificationState, now: Instant):
 }
 
 /** Whether a change to `project` gives the user a reason to allow notifications. */
-export function isPermissionUseful(
+export function shouldRequestPermission(
   project: Project,
   event: ProjectEvent | undefined,
   state: NotificationState,

@@ -13,7 +13,7 @@ import {
 } from './notificationContent';
 
 /** The schedule's steps, in which each waiting step has the state that it reaches with no tap. */
-function getUnattendedSteps(project: Project, now: Instant): ScheduledStep[] {
+function getProjectedSteps(project: Project, now: Instant): ScheduledStep[] {
   const { steps, expectedFinish } = getSchedule(project, now);
   const hasOpenDelay = steps.some(({ step, status }) => step.kind === 'delay' && status !== 'done');
   if (!hasOpenDelay || expectedFinish === null) return steps;
@@ -37,8 +37,8 @@ function listStepNotifications(project: Project, scheduledStep: ScheduledStep) {
     notifications.push({ ...create(project, step), triggerAt: lateAt });
   }
   // The end of any other delay step is announced by the successor that becomes due.
-  const endsUnattended = step.kind === 'delay' && status !== 'waiting' && step.finishedAt === null;
-  if (endsUnattended && getSuccessorIds(project.steps, step.id).length === 0) {
+  const endsByClock = step.kind === 'delay' && status !== 'waiting' && step.finishedAt === null;
+  if (endsByClock && getSuccessorIds(project.steps, step.id).length === 0) {
     notifications.push({ ...createDelayEndNotification(project, step), triggerAt: plannedEnd });
   }
   return notifications;
@@ -50,5 +50,5 @@ function listStepNotifications(project: Project, scheduledStep: ScheduledStep) {
  */
 export const listScheduleNotifications = memoizeByProject((project, now) => {
   if (project.isArchived) return [];
-  return getUnattendedSteps(project, now).flatMap((step) => listStepNotifications(project, step));
+  return getProjectedSteps(project, now).flatMap((step) => listStepNotifications(project, step));
 });

@@ -28,7 +28,7 @@ function applyStagedProject(storage: ReplicatedStorage, id: string, stagedCopies
  * Applies a committed restore or discards an uncommitted one. Returns false when the disk is full;
  * committed projects then load from their staged keys.
  */
-export function settleRestore(storage: ReplicatedStorage): boolean {
+export function resolveStagedRestore(storage: ReplicatedStorage): boolean {
   for (const [id, stagedCopies] of readCommittedCopies(storage)) {
     if (!applyStagedProject(storage, id, stagedCopies)) return false;
   }
@@ -45,10 +45,10 @@ function stageProject(storage: ReplicatedStorage, project: Project): boolean {
 
 /** Stores all of `projects` and returns true, or stores none. The marker is the commit point. */
 export function commitRestore(storage: ReplicatedStorage, projects: readonly Project[]): boolean {
-  if (!settleRestore(storage)) return false;
+  if (!resolveStagedRestore(storage)) return false;
   const isCommitted =
     projects.every((project) => stageProject(storage, project)) &&
     setMarker(storage, 'restoreCommitted');
-  settleRestore(storage);
+  resolveStagedRestore(storage);
   return isCommitted;
 }

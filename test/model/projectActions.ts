@@ -93,7 +93,7 @@ function reviseSteps(project, firstIndex: number, secondIndex: number, now: numb
   const first = selectItem(steps, firstIndex);
   const second = selectItem(steps, secondIndex);
   return steps.map(({ id, after }) => {
-    if (id === first.id) return { id, kind: first.isWait ? 'work' : 'delay' };
+    if (id === first.id) return { id, kind: first.isDelay ? 'work' : 'delay' };
     return id === second.id ? { id, after: [...after, first.id] } : { id };
   });
 }

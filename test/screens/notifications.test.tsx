@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { version } from '../../package.json';
 import { buildProject, buildSteps, getMondayTime, MONDAY_0900 } from '../support/builders';
-import { buildRelay } from '../support/createNotificationHarness';
+import { buildTwoStepProject } from '../support/createNotificationHarness';
 import { advanceTimers, renderApp } from '../support/renderApp';
 import { goBack, openProject, tapControl, typeText } from '../support/userActions';
 
@@ -30,7 +30,10 @@ async function returnToForeground(services) {
 
 describe('delivery', () => {
   test('acceptance 3: Finish makes B ready, names its assignee and notifies', async () => {
-    const { services } = await renderApp({ projects: [buildRelay()], setUp: allowNotifications });
+    const { services } = await renderApp({
+      projects: [buildTwoStepProject()],
+      setUp: allowNotifications,
+    });
     await openProject();
 
     await tapControl('Finish A');
@@ -43,7 +46,10 @@ describe('delivery', () => {
   });
 
   test('Undo in the toast withdraws the notification', async () => {
-    const { services } = await renderApp({ projects: [buildRelay()], setUp: allowNotifications });
+    const { services } = await renderApp({
+      projects: [buildTwoStepProject()],
+      setUp: allowNotifications,
+    });
     await openProject();
     await tapControl('Finish A');
 
@@ -54,7 +60,7 @@ describe('delivery', () => {
 
   test('a step finished early sends no reminder at its planned end', async () => {
     const { services, setNow } = await renderApp({
-      projects: [buildRelay()],
+      projects: [buildTwoStepProject()],
       now: getMondayTime('10:00'),
       setUp: allowNotifications,
     });
@@ -93,7 +99,7 @@ describe('presses', () => {
 
   test('a late notification opens its step', async () => {
     const { services, setNow } = await renderApp({
-      projects: [buildRelay()],
+      projects: [buildTwoStepProject()],
       setUp: allowNotifications,
     });
     await setNow(getMondayTime('11:05'));
@@ -107,7 +113,7 @@ describe('presses', () => {
 
   test('the press that launches the app opens the step', async () => {
     await renderApp({
-      projects: [buildRelay()],
+      projects: [buildTwoStepProject()],
       setUp: (services) => pressNotificationFor(services, STEP_B),
     });
 
@@ -115,7 +121,7 @@ describe('presses', () => {
   });
 
   test('going back from the step leads to its board', async () => {
-    const { services } = await renderApp({ projects: [buildRelay()] });
+    const { services } = await renderApp({ projects: [buildTwoStepProject()] });
     await tapControl('Settings');
     await pressNotificationFor(services, STEP_B);
 
@@ -125,7 +131,7 @@ describe('presses', () => {
   });
 
   test('a press for the open step keeps the comment being typed', async () => {
-    const { services } = await renderApp({ projects: [buildRelay()] });
+    const { services } = await renderApp({ projects: [buildTwoStepProject()] });
     await pressNotificationFor(services, STEP_B);
     typeText('Add a comment', 'Half a thought');
 
@@ -135,7 +141,7 @@ describe('presses', () => {
   });
 
   test('a press asks before it discards the edits of an open form', async () => {
-    const { services } = await renderApp({ projects: [buildRelay()] });
+    const { services } = await renderApp({ projects: [buildTwoStepProject()] });
     await tapControl('New project');
     typeText('Name', 'Unsaved');
 
@@ -145,7 +151,7 @@ describe('presses', () => {
   });
 
   test('a deleted step opens the board and says so', async () => {
-    const { services } = await renderApp({ projects: [buildRelay()] });
+    const { services } = await renderApp({ projects: [buildTwoStepProject()] });
 
     await pressNotificationFor(services, { projectId: 'project', stepId: 'deleted' });
 
@@ -164,7 +170,7 @@ describe('presses', () => {
 
 describe('Settings', () => {
   async function openSettings(setUp?) {
-    const app = await renderApp({ projects: [buildRelay()], setUp });
+    const app = await renderApp({ projects: [buildTwoStepProject()], setUp });
     await tapControl('Settings');
     return app;
   }

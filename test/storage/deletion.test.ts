@@ -105,7 +105,7 @@ describe('Delete all data', () => {
     expect(result.error).toMatch(/files or keys remain/);
   });
 
-  test('spares a project created before its files were finally removed', async () => {
+  test('keeps a project created before its files were finally removed', async () => {
     const { services, store } = await setUpApp([KITCHEN]);
     services.fileSystem.setWriteHook(() => Promise.reject(new Error('EIO')));
     await store.dispatch(deleteAllData());
@@ -141,7 +141,7 @@ describe('clean-up at launch', () => {
     expect(Object.keys(readAttachments(services))).toEqual([KITCHEN_PHOTO]);
   });
 
-  test('spares a file whose import has not written its record yet', async () => {
+  test('keeps a file whose import has not written its record yet', async () => {
     const { services, store } = await setUpApp([{ ...KITCHEN, files: [] }]);
     const { moveFile } = services.fileSystem;
     let cleanUp;

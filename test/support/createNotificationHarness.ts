@@ -11,7 +11,7 @@ import { buildMember, buildProject, buildSteps, MONDAY_0900 } from './builders';
 const MEMBERS = [buildMember({ name: 'Jun' }), buildMember({ name: 'Mina' })];
 
 /** A (Jun, 2 h, in progress since 09:00) → B (Mina, 1 h). */
-export function buildRelay(fields = {}) {
+export function buildTwoStepProject(fields = {}) {
   const steps = buildSteps('a:2 b:1:a', {
     a: { assigneeId: 'jun', startedAt: MONDAY_0900 },
     b: { assigneeId: 'mina' },

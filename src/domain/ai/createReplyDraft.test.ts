@@ -77,7 +77,7 @@ test('an arbitrary reply is either refused or leaves a valid project', () => {
       title: fc.constantFrom('Write', 'B', ' ', '검토 🙂'.repeat(30)),
       assignee: fc.option(fc.string()),
       estHours: fc.oneof(fc.double(), fc.string()),
-      isWait: fc.boolean(),
+      isDelay: fc.boolean(),
       after: fc.array(ids, { maxLength: 2 }),
     },
     { requiredKeys: ['id'] },

@@ -37,7 +37,7 @@ test.each([
   ['numeric ids', { id: 2, after: [1] }, { id: '2', after: ['1'] }],
   ['a duration in text', { id: 'a', estHours: '90m' }, { id: 'a', estHours: 1.5 }],
   ['an unreadable duration as omitted', { id: 'a', estHours: 'soon' }, { id: 'a' }],
-  ['a wait as a delay step', { id: 'a', isWait: true }, { id: 'a', kind: 'delay' }],
+  ['isDelay as the kind', { id: 'a', isDelay: true }, { id: 'a', kind: 'delay' }],
   ['a null assignee as unassigned', { id: 'a', assignee: null }, { id: 'a', assignee: null }],
   ['other nulls as omitted', { id: 'a', title: null, estHours: null, after: null }, { id: 'a' }],
   ['no unrequested field', { id: 'a', notes: 'Overwritten' }, { id: 'a' }],

@@ -21,7 +21,7 @@ const stepSchema = z
     title: z.nullish(z.string()),
     assignee: z.nullish(z.string()),
     estHours: z.nullish(z.union([z.number(), z.string()])),
-    isWait: z.nullish(z.boolean()),
+    isDelay: z.nullish(z.boolean()),
     after: z.nullish(z.array(referenceSchema)),
   })
   .check(z.refine(({ id, title }) => Boolean(id ?? title)));
@@ -38,11 +38,11 @@ function parseHours(estHours: number | string): number | undefined {
 }
 
 function convertStep(step: z.infer<typeof stepSchema>): ReplyStep {
-  const kind = step.isWait ? 'delay' : 'work';
+  const kind = step.isDelay ? 'delay' : 'work';
   return {
     id: step.id?.toString(),
     title: step.title ?? undefined,
-    kind: typeof step.isWait === 'boolean' ? kind : undefined,
+    kind: typeof step.isDelay === 'boolean' ? kind : undefined,
     assignee: step.assignee,
     estHours: parseHours(step.estHours ?? ''),
     after: step.after?.map(String),

@@ -10,7 +10,7 @@ export interface PromptStep {
   title: string;
   assignee: string | null;
   estHours: number;
-  isWait: boolean;
+  isDelay: boolean;
   status: StepStatus;
   after: string[];
 }
@@ -33,7 +33,7 @@ Reply with a JSON object that has "message" and "steps".
 - "title" is a short action of at most ${MAX_LENGTH.stepTitle} characters.
 - "assignee" is one person whom the coordinator or the map has named, or null. Never invent a name.
 - "estHours" is from ${MIN_EST_HOURS} to ${MAX_EST_HOURS}.
-- "isWait" is true for time that passes without anyone working, such as delivery or drying. A wait has no assignee.
+- "isDelay" is true for time that passes without anyone working, such as delivery or drying. Such a step has no assignee; in "message", call it a wait.
 - "after" lists the ids of the steps in your reply that must finish first. Steps that can run in parallel do not list each other. Never form a cycle.
 - When you insert or delete a step, update "after" on the steps that follow it.
 - Keep steps whose "status" is "in_progress" or "done" unless asked otherwise, and never put one after a step that is not done.`;
@@ -52,7 +52,7 @@ export const REPLY_JSON_SCHEMA = {
           title: { type: 'string' },
           assignee: { type: ['string', 'null'] },
           estHours: { type: 'number' },
-          isWait: { type: 'boolean' },
+          isDelay: { type: 'boolean' },
           after: { type: 'array', items: { type: 'string' } },
         },
         required: ['id'],

@@ -18,7 +18,7 @@ test('a prompt step has only the fields that the consent sheet lists', () => {
     title: 'B',
     assignee: 'Mina',
     estHours: 2,
-    isWait: false,
+    isDelay: false,
     status: 'waiting',
     after: ['a'],
   });

@@ -35,7 +35,7 @@ export function getPromptSteps(project: Project, now: Instant): PromptStep[] {
     title: step.title,
     assignee: findMember(project, step.assigneeId)?.name ?? null,
     estHours: step.estHours,
-    isWait: step.kind === 'delay',
+    isDelay: step.kind === 'delay',
     status,
     after: step.predecessorIds.map(getAlias),
   }));

@@ -1,4 +1,4 @@
-import { getJanuaryTime as at } from '../../../test/support/builders';
+import { getJanuaryTime } from '../../../test/support/builders';
 import { buildCalendar } from '../../../test/support/calendars';
 import {
   addWorkingHours,
@@ -13,29 +13,41 @@ describe('weekdays, 09:00 to 17:00', () => {
   const calendar = buildCalendar();
 
   test('24 h from Monday 09:00 end on Wednesday at 17:00', () => {
-    expect(addWorkingHours(calendar, at(11, '09:00'), 24)).toBe(at(13, '17:00'));
+    expect(addWorkingHours(calendar, getJanuaryTime(11, '09:00'), 24)).toBe(
+      getJanuaryTime(13, '17:00'),
+    );
   });
 
   test('8 h from Friday 15:00 end on Monday at 15:00', () => {
-    expect(addWorkingHours(calendar, at(15, '15:00'), 8)).toBe(at(18, '15:00'));
+    expect(addWorkingHours(calendar, getJanuaryTime(15, '15:00'), 8)).toBe(
+      getJanuaryTime(18, '15:00'),
+    );
   });
 
   test('a day off is skipped', () => {
     const calendarWithDayOff = buildCalendar({ daysOff: ['2027-01-25'] });
 
-    expect(addWorkingHours(calendarWithDayOff, at(22, '13:00'), 8)).toBe(at(26, '13:00'));
+    expect(addWorkingHours(calendarWithDayOff, getJanuaryTime(22, '13:00'), 8)).toBe(
+      getJanuaryTime(26, '13:00'),
+    );
   });
 
   test('the next working instant after the end of Friday is Monday 09:00', () => {
-    expect(getNextWorkingInstant(calendar, at(15, '17:00'))).toBe(at(18, '09:00'));
+    expect(getNextWorkingInstant(calendar, getJanuaryTime(15, '17:00'))).toBe(
+      getJanuaryTime(18, '09:00'),
+    );
   });
 
   test('subtracting a whole day gives the start of that shift', () => {
-    expect(subtractWorkingHours(calendar, at(18, '09:00'), 8)).toBe(at(15, '09:00'));
+    expect(subtractWorkingHours(calendar, getJanuaryTime(18, '09:00'), 8)).toBe(
+      getJanuaryTime(15, '09:00'),
+    );
   });
 
   test('a reversed range has no hours', () => {
-    expect(getWorkingHoursBetween(calendar, at(12, '12:00'), at(11, '12:00'))).toBe(0);
+    expect(
+      getWorkingHoursBetween(calendar, getJanuaryTime(12, '12:00'), getJanuaryTime(11, '12:00')),
+    ).toBe(0);
   });
 });
 
@@ -43,19 +55,25 @@ describe('shifts across midnight', () => {
   const nightFields = { startMinute: 22 * 60, endMinute: 6 * 60 };
 
   test("Friday's shift runs into Saturday, and Sunday has none", () => {
-    expect(addWorkingHours(buildCalendar(nightFields), at(16, '04:00'), 3)).toBe(at(18, '23:00'));
+    expect(addWorkingHours(buildCalendar(nightFields), getJanuaryTime(16, '04:00'), 3)).toBe(
+      getJanuaryTime(18, '23:00'),
+    );
   });
 
   test('a day off removes the shift that starts on it', () => {
     const calendar = buildCalendar({ ...nightFields, daysOff: ['2027-01-12'] });
 
-    expect(getWorkingHoursBetween(calendar, at(12, '00:00'), at(13, '12:00'))).toBe(6);
+    expect(
+      getWorkingHoursBetween(calendar, getJanuaryTime(12, '00:00'), getJanuaryTime(13, '12:00')),
+    ).toBe(6);
   });
 
   test('equal start and end times give 24-hour shifts', () => {
     const calendar = buildCalendar({ startMinute: 0, endMinute: 0 });
 
-    expect(getWorkingHoursBetween(calendar, at(10, '12:00'), at(17, '12:00'))).toBe(120);
+    expect(
+      getWorkingHoursBetween(calendar, getJanuaryTime(10, '12:00'), getJanuaryTime(17, '12:00')),
+    ).toBe(120);
   });
 });
 

@@ -59,14 +59,14 @@ export function applyDraft(
   const plan = planDraft(project, draft, mode, context.now);
   if (!plan.ok) return plan;
 
-  const staffedProject = addMembers(
+  const projectWithMembers = addMembers(
     project,
     shouldAddMembers ? plan.value.newMemberNames : [],
     context,
   );
-  if (!staffedProject.ok) return staffedProject;
+  if (!projectWithMembers.ok) return projectWithMembers;
 
-  const draftedSteps = createSteps(staffedProject.value, plan.value.steps, context);
+  const draftedSteps = createSteps(projectWithMembers.value, plan.value.steps, context);
   const steps = mode === 'append' ? [...project.steps, ...draftedSteps] : draftedSteps;
-  return replaceSteps(staffedProject.value, steps, context);
+  return replaceSteps(projectWithMembers.value, steps, context);
 }

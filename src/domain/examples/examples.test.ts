@@ -16,7 +16,7 @@ describe.each(EXAMPLE_PROCESSES)('$name', (example) => {
       findSteps(project, step.predecessorIds).map(({ title }) => title),
     );
 
-    expect(predecessorTitles).toEqual(example.steps.map(({ after }) => after));
+    expect(predecessorTitles).toEqual(example.steps.map((step) => step.predecessorTitles));
   });
 
   test('assigns every work step', () => {

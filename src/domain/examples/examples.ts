@@ -21,14 +21,14 @@ function createMembers(example: ExampleProcess, context: ChangeContext): Member[
 
 function createSteps(example: ExampleProcess, members: Member[], context: ChangeContext): Step[] {
   const steps: Step[] = [];
-  for (const { assignee, after, ...fields } of example.steps) {
+  for (const { assignee, predecessorTitles, ...fields } of example.steps) {
     steps.push(
       createStep({
         ...fields,
         id: context.createId(),
         kind: assignee === null ? 'delay' : 'work',
         assigneeId: members.find(({ name }) => name === assignee)?.id ?? null,
-        predecessorIds: after.flatMap(
+        predecessorIds: predecessorTitles.flatMap(
           (title) => steps.find((step) => step.title === title)?.id ?? [],
         ),
       }),

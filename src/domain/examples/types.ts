@@ -5,8 +5,8 @@ export interface ExampleStep {
   /** A name from `memberNames`; null makes it a delay step. */
   assignee: string | null;
   estHours: number;
-  /** Titles of the predecessors, which are listed earlier. */
-  after: string[];
+  /** Each names a step that is listed earlier. */
+  predecessorTitles: string[];
   notes?: string;
 }
 

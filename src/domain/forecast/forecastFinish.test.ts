@@ -86,7 +86,7 @@ describe('source of the durations', () => {
     expectHours(getIntervalHours(minaProject, [DOUBLING_RUN]), 2);
   });
 
-  test('adopting the usual duration does not count the overrun twice', () => {
+  test('adopting the median duration does not count the overrun twice', () => {
     const project = buildProject({ steps: buildSteps('a:3') });
     expectHours(getIntervalHours(project, [DOUBLING_RUN, ...buildOwnRuns([3, 3, 3])]), 3);
   });
@@ -127,7 +127,7 @@ describe('scheduling', () => {
     expectHours(getIntervalHours(project, [DOUBLING_RUN], startAt), 26);
   });
 
-  test('past waits before Start are added to unstarted steps', () => {
+  test('past queue times are added to unstarted steps', () => {
     const pastRun = buildOtherRun(Array(8).fill(1), { queueHours: 0.5 });
     const project = buildProject({
       steps: buildSteps('a:1 b:1:a', { a: { startedAt: MONDAY_0900 } }),

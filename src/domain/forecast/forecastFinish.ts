@@ -9,7 +9,7 @@ import type { Instant } from '../time';
 import { createRandom, getNormalQuantile, type Random } from './random';
 import {
   createStepModelSelector,
-  hasEnoughRecords,
+  hasMinimumOutcomeCount,
   type ForecastSource,
   type StepModel,
 } from './stepModels';
@@ -98,7 +98,7 @@ function isOpenWorkStep(step: Step): boolean {
 }
 
 export function canForecastFinish(project: Project, projects: readonly Project[]): boolean {
-  return project.steps.some(isOpenWorkStep) && hasEnoughRecords(projects);
+  return project.steps.some(isOpenWorkStep) && hasMinimumOutcomeCount(projects);
 }
 
 /**

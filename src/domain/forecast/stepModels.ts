@@ -25,12 +25,12 @@ export type ForecastSource = keyof typeof MIN_OUTCOME_COUNT;
 export interface StepModel {
   source: ForecastSource;
   duration: DurationModel;
-  /** Past waits between becoming ready and Start. */
+  /** Past queue times, from becoming ready to Start. */
   queueHours: number[];
 }
 
 /** Whether the device holds enough records for a forecast. Stops at the first projects that do. */
-export function hasEnoughRecords(projects: readonly Project[]): boolean {
+export function hasMinimumOutcomeCount(projects: readonly Project[]): boolean {
   let outcomeCount = 0;
   return projects.some(
     (project) =>
@@ -50,7 +50,7 @@ function getRecentOutcomes(projects: readonly Project[]): StepOutcome[] {
 
 /**
  * The step's past durations, restated against its current estimate. Their old ratios would count
- * an overrun twice once the user has adopted the usual duration.
+ * an overrun twice once the user has adopted the median duration.
  */
 function getComparableOutcomes(step: Step, outcomes: readonly StepOutcome[]): StepOutcome[] {
   const medianHours = getMedian(outcomes.map(({ actualHours }) => actualHours));
@@ -74,12 +74,12 @@ function removeStepBiases(outcomes: readonly StepOutcome[]): StepOutcome[] {
 
 /**
  * Chooses for each step of `project` its own history, else its assignee's, else everyone's.
- * Requires `hasEnoughRecords(projects)`.
+ * Requires `hasMinimumOutcomeCount(projects)`.
  */
 export function createStepModelSelector(project: Project, projects: readonly Project[]) {
   const teamOutcomes = removeOutliers(getRecentOutcomes(projects));
   const runCorrelation = estimateRunCorrelation(removeStepBiases(teamOutcomes));
-  // The longest waits are paused projects rather than hand-offs.
+  // The longest queue times are paused projects rather than hand-offs.
   const teamQueueHours = sortAscending(teamOutcomes.map(({ queueHours }) => queueHours));
   const maxQueueHours =
     teamQueueHours[Math.floor(MAX_QUEUE_QUANTILE * (teamQueueHours.length - 1))] ?? 0;

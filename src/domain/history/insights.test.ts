@@ -35,25 +35,25 @@ function getInsights(projects) {
   return getProcessInsights(getRecentRuns(projects, 'video'), NOW);
 }
 
-test('steps are ranked by their usual overrun, so one bad run does not count', () => {
+test('steps are ranked by their median overrun, so one bad run does not count', () => {
   expect(getInsights(RUNS).overrunningSteps).toMatchObject([
     { title: 'B', overrunHours: 2, lateCount: 3 },
     { title: 'A', overrunHours: 0.5, lateCount: 2 },
   ]);
 });
 
-test('waits are ranked by their usual length', () => {
+test('queued steps are ranked by their median queue time', () => {
   expect(getInsights(RUNS).queuedSteps).toMatchObject([
     { title: 'B', queueHours: 2 },
     { title: 'C', queueHours: 0.5 },
   ]);
 });
 
-test('the wait of a typical run is the median of the runs’ totals', () => {
+test('the queue time of a run is the median of the runs’ totals', () => {
   expect(getInsights(RUNS).queueHoursPerRun).toBe(2.5);
 });
 
-test('run durations include waits and are in chronological order', () => {
+test('run durations include queue time and are in chronological order', () => {
   const { runDurations } = getInsights(RUNS);
   expect(runDurations.map(({ elapsedHours }) => elapsedHours)).toEqual([9.5, 7.5, 10.5]);
 });

@@ -4,7 +4,7 @@ import type { Project } from '../model/project';
 import { getSchedule } from '../schedule/getSchedule';
 import { getMedian, getSum } from '../statistics';
 import { HOUR_MS, type Instant } from '../time';
-import { getUsualHours } from './pastRuns';
+import { getRoundedMedianHours } from './pastRuns';
 import { getRecordedProjects } from './recordSummary';
 import { getStepOutcomes, type StepOutcome } from './stepOutcomes';
 
@@ -53,7 +53,7 @@ export function listProcesses(projects: readonly Project[]) {
 
 function summarizeStep(outcomes: readonly [StepOutcome, ...StepOutcome[]]): StepInsight {
   const estHours = getMedian(outcomes.map((outcome) => outcome.estHours));
-  const actualHours = getUsualHours(outcomes.map((outcome) => outcome.actualHours));
+  const actualHours = getRoundedMedianHours(outcomes.map((outcome) => outcome.actualHours));
   return {
     lineageId: outcomes[0].lineageId,
     title: outcomes[0].stepTitle,

@@ -15,7 +15,7 @@ function getStatistics(...projects) {
   return getPastStepStatistics(getRecentRuns(projects, 'video')).get('a');
 }
 
-test('the usual duration is the median, so a forgotten Finish does not move it', () => {
+test('a forgotten Finish does not move the median duration', () => {
   const runs = [2, 3, 70].map((actualHours, index) => buildRun(index, { actualHours }));
   expect(getStatistics(...runs).medianActualHours).toBe(3);
 });

@@ -62,7 +62,7 @@ const getRunReasons = memoizeByIdentity((run: Project) =>
 );
 
 /** The median, rounded to 5 minutes above one hour. */
-export function getUsualHours(actualHours: readonly number[]): number {
+export function getRoundedMedianHours(actualHours: readonly number[]): number {
   const hours = getMedian(actualHours);
   const incrementMinutes = hours > 1 ? 5 : 1;
   return (Math.round((hours * 60) / incrementMinutes) * incrementMinutes) / 60;
@@ -72,7 +72,7 @@ function summarizeStep(actualHours: readonly number[], reasons: PastReason[]): P
   if (actualHours.length === 0) {
     return { runCount: 0, medianActualHours: null, suggestedEstHours: null, reasons };
   }
-  const medianActualHours = getUsualHours(actualHours);
+  const medianActualHours = getRoundedMedianHours(actualHours);
   const suggestedEstHours = Math.min(Math.max(medianActualHours, MIN_EST_HOURS), MAX_EST_HOURS);
   return { runCount: actualHours.length, medianActualHours, suggestedEstHours, reasons };
 }

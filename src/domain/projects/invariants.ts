@@ -3,10 +3,10 @@ import type { Project, Step } from '../model/project';
 import { sortTopologically } from '../stepGraph';
 
 function findDuplicate(values: readonly string[]): string | undefined {
-  const seenValues = new Set<string>();
+  const visitedValues = new Set<string>();
   for (const value of values) {
-    if (seenValues.has(value)) return value;
-    seenValues.add(value);
+    if (visitedValues.has(value)) return value;
+    visitedValues.add(value);
   }
   return undefined;
 }

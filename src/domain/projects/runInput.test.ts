@@ -10,7 +10,7 @@ import {
   getRunFinish,
   getRunFormValues,
   getRunStartPresets,
-  getUsualHoursByStepId,
+  getMedianHoursByStepId,
 } from './runInput';
 
 const plan = buildProject({ steps: buildSteps('a:2 b:1:a') });
@@ -35,10 +35,10 @@ test('a source with open steps is not archived by default', () => {
   expect(getRunFormValues(plan, [], now).archivesSource).toBe(false);
 });
 
-test('a usual duration is offered only where it differs from the estimate', () => {
+test('a median duration is offered only where it differs from the estimate', () => {
   const statistics = getPastStepStatistics([finishedRun]);
 
-  expect(getUsualHoursByStepId(finishedRun, statistics)).toEqual(new Map([['a', 3]]));
+  expect(getMedianHoursByStepId(finishedRun, statistics)).toEqual(new Map([['a', 3]]));
 });
 
 test('the finish of a new run ignores the progress of its source', () => {

@@ -16,7 +16,7 @@ import { suggestRunName } from './suggestRunName';
 interface RunInput {
   name: string;
   startAt: Instant;
-  adoptsUsualDurations: boolean;
+  usesMedianDurations: boolean;
   archivesSource: boolean;
 }
 
@@ -41,7 +41,7 @@ export function getRunFormValues(
   return {
     name: suggestRunName(source.name, namesInUse),
     startAt: getRunStartPresets(source, now).now,
-    adoptsUsualDurations: false,
+    usesMedianDurations: false,
     archivesSource: !source.isArchived && getSchedule(source, now).isComplete,
   };
 }
@@ -50,24 +50,24 @@ export function validateRunForm(values: RunInput): Result<RunInput, FieldErrors<
   return combineFieldResults<RunInput>({
     name: validateProjectName(values.name),
     startAt: createSuccess(values.startAt),
-    adoptsUsualDurations: createSuccess(values.adoptsUsualDurations),
+    usesMedianDurations: createSuccess(values.usesMedianDurations),
     archivesSource: createSuccess(values.archivesSource),
   });
 }
 
-/** The usual duration of each work step whose estimate differs from it, by step id. */
-export function getUsualHoursByStepId(
+/** The median duration of each work step whose estimate differs from it, by step id. */
+export function getMedianHoursByStepId(
   source: Project,
   statisticsByLineageId: ReadonlyMap<string, PastStepStatistics>,
 ): Map<string, number> {
-  const usualHoursByStepId = new Map<string, number>();
+  const medianHoursByStepId = new Map<string, number>();
   for (const { id, lineageId, kind, estHours } of source.steps) {
-    const usualHours = statisticsByLineageId.get(lineageId)?.suggestedEstHours ?? estHours;
-    if (kind === 'work' && formatDuration(usualHours) !== formatDuration(estHours)) {
-      usualHoursByStepId.set(id, usualHours);
+    const medianHours = statisticsByLineageId.get(lineageId)?.suggestedEstHours ?? estHours;
+    if (kind === 'work' && formatDuration(medianHours) !== formatDuration(estHours)) {
+      medianHoursByStepId.set(id, medianHours);
     }
   }
-  return usualHoursByStepId;
+  return medianHoursByStepId;
 }
 
 /** The expected finish of a new run of `source`; null when it has no steps. */

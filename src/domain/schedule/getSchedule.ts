@@ -8,7 +8,7 @@ import { createPlanNodes, hasActualTime, type PlanNode } from './planNode';
 import { getEstimateDeadline, getRunningHours, getSpentHours } from './spentHours';
 import type { Schedule, ScheduledStep } from './types';
 
-function getHoursSoFar(calendar: WorkCalendar | null, node: PlanNode, now: Instant): number {
+function getNodeSpentHours(calendar: WorkCalendar | null, node: PlanNode, now: Instant): number {
   const { step, status, readyAt, end } = node;
   if (status === 'waiting' || status === 'ready') return 0;
   if (step.kind === 'delay') {
@@ -40,7 +40,7 @@ function createScheduledStep(
     expectedEnd: end,
     lateAt,
     isLate: lateAt !== null && now > lateAt,
-    spentHours: getHoursSoFar(project.calendar, node, now),
+    spentHours: getNodeSpentHours(project.calendar, node, now),
   };
 }
 

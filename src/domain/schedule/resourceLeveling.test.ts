@@ -2,7 +2,7 @@ import {
   buildMember,
   buildProject,
   buildSteps,
-  getJanuaryTime as at,
+  getJanuaryTime,
   MONDAY_0900,
 } from '../../../test/support/builders';
 import { buildCalendar } from '../../../test/support/calendars';
@@ -24,7 +24,11 @@ describe('windows', () => {
 
     const ends = getLeveledValues('plannedEnd', steps, MONDAY_0900, buildCalendar());
 
-    expect(ends).toEqual([at(11, '13:00'), at(11, '17:00'), at(12, '11:00')]);
+    expect(ends).toEqual([
+      getJanuaryTime(11, '13:00'),
+      getJanuaryTime(11, '17:00'),
+      getJanuaryTime(12, '11:00'),
+    ]);
   });
 
   test('a step that can start goes before an earlier row that cannot', () => {
@@ -32,7 +36,11 @@ describe('windows', () => {
 
     const starts = getLeveledValues('plannedStart', steps);
 
-    expect(starts).toEqual([at(11, '09:00'), at(11, '12:00'), at(11, '09:00')]);
+    expect(starts).toEqual([
+      getJanuaryTime(11, '09:00'),
+      getJanuaryTime(11, '12:00'),
+      getJanuaryTime(11, '09:00'),
+    ]);
   });
 
   test('a step that becomes ready as its member becomes free competes in map order', () => {
@@ -40,13 +48,20 @@ describe('windows', () => {
 
     const starts = getLeveledValues('plannedStart', steps);
 
-    expect(starts).toEqual([at(11, '09:00'), at(11, '10:00'), at(11, '11:00')]);
+    expect(starts).toEqual([
+      getJanuaryTime(11, '09:00'),
+      getJanuaryTime(11, '10:00'),
+      getJanuaryTime(11, '11:00'),
+    ]);
   });
 
   test('an in-progress step comes before an earlier row', () => {
     const steps = buildSteps('a:1 b:3', { a: MINA, b: { ...MINA, startedAt: MONDAY_0900 } });
 
-    expect(getLeveledValues('plannedStart', steps)).toEqual([at(11, '12:00'), MONDAY_0900]);
+    expect(getLeveledValues('plannedStart', steps)).toEqual([
+      getJanuaryTime(11, '12:00'),
+      MONDAY_0900,
+    ]);
   });
 
   test('unassigned steps stay parallel', () => {
@@ -66,20 +81,23 @@ describe('ready steps', () => {
   test('a step is not late while its member works on another', () => {
     const steps = buildSteps('a:99 b:1', { a: { ...MINA, startedAt: MONDAY_0900 }, b: MINA });
 
-    expect(getLeveledValues('isLate', steps, at(13, '12:00'))).toEqual([false, false]);
+    expect(getLeveledValues('isLate', steps, getJanuaryTime(13, '12:00'))).toEqual([false, false]);
   });
 
   test("only the first of an idle member's steps is late", () => {
     const steps = buildSteps('a:1 b:1', { a: MINA, b: MINA });
 
-    expect(getLeveledValues('isLate', steps, at(13, '12:00'))).toEqual([true, false]);
+    expect(getLeveledValues('isLate', steps, getJanuaryTime(13, '12:00'))).toEqual([true, false]);
   });
 
   test("the late threshold counts from the member's last finish", () => {
-    const doneFields = { ...MINA, startedAt: MONDAY_0900, finishedAt: at(13, '10:00') };
+    const doneFields = { ...MINA, startedAt: MONDAY_0900, finishedAt: getJanuaryTime(13, '10:00') };
     const steps = buildSteps('b:1 a:1', { a: doneFields, b: MINA });
 
-    expect(getLeveledValues('lateAt', steps, at(13, '12:00'))).toEqual([at(14, '10:00'), null]);
+    expect(getLeveledValues('lateAt', steps, getJanuaryTime(13, '12:00'))).toEqual([
+      getJanuaryTime(14, '10:00'),
+      null,
+    ]);
   });
 });
 

@@ -1,7 +1,7 @@
 import {
   buildProject,
   buildSteps,
-  getJanuaryTime as at,
+  getJanuaryTime,
   MONDAY_0900,
 } from '../../../test/support/builders';
 import { buildCalendar } from '../../../test/support/calendars';
@@ -26,22 +26,27 @@ test('the longer branch is critical', () => {
 });
 
 test('a done step is not critical', () => {
-  const steps = buildSteps(DIAMOND, { a: { startedAt: MONDAY_0900, finishedAt: at(11, '10:00') } });
+  const steps = buildSteps(DIAMOND, {
+    a: { startedAt: MONDAY_0900, finishedAt: getJanuaryTime(11, '10:00') },
+  });
 
-  expect(getCriticalIds({ steps }, at(11, '10:00'))).toEqual(['c', 'd']);
+  expect(getCriticalIds({ steps }, getJanuaryTime(11, '10:00'))).toEqual(['c', 'd']);
 });
 
 test('an overrun moves the critical path to its branch', () => {
-  const done = { startedAt: MONDAY_0900, finishedAt: at(11, '14:00') };
+  const done = { startedAt: MONDAY_0900, finishedAt: getJanuaryTime(11, '14:00') };
   const steps = buildSteps('b:2 c:5 d:1:b+c', { b: { startedAt: MONDAY_0900 }, c: done });
 
-  expect(getCriticalIds({ steps }, at(11, '15:00'))).toEqual(['b', 'd']);
+  expect(getCriticalIds({ steps }, getJanuaryTime(11, '15:00'))).toEqual(['b', 'd']);
 });
 
 test('slack is counted in working hours', () => {
   const steps = buildSteps('a:2 b:12');
 
-  expect(getSlack({ steps, calendar: buildCalendar() }, at(15, '09:00'))).toEqual({ a: 10, b: 0 });
+  expect(getSlack({ steps, calendar: buildCalendar() }, getJanuaryTime(15, '09:00'))).toEqual({
+    a: 10,
+    b: 0,
+  });
 });
 
 test('a step has no slack when a critical step waits for its member', () => {
@@ -52,7 +57,7 @@ test('a step has no slack when a critical step waits for its member', () => {
 });
 
 test('the steps before a "Not before" time are not critical', () => {
-  const steps = buildSteps('a:1 b:1:a', { b: { earliestStartAt: at(11, '15:00') } });
+  const steps = buildSteps('a:1 b:1:a', { b: { earliestStartAt: getJanuaryTime(11, '15:00') } });
 
   expect(getCriticalIds({ steps })).toEqual(['b']);
 });
@@ -68,10 +73,10 @@ describe('a chain with a delay that ends on Sunday', () => {
   const fields = { steps, calendar: buildCalendar() };
 
   test('the delay can slip until Monday morning', () => {
-    expect(getSlack(fields, at(15, '15:00'))).toEqual({ a: 1, delay: 17, b: 0 });
+    expect(getSlack(fields, getJanuaryTime(15, '15:00'))).toEqual({ a: 1, delay: 17, b: 0 });
   });
 
   test('the whole chain is critical', () => {
-    expect(getCriticalIds(fields, at(15, '15:00'))).toEqual(['a', 'b', 'delay']);
+    expect(getCriticalIds(fields, getJanuaryTime(15, '15:00'))).toEqual(['a', 'b', 'delay']);
   });
 });

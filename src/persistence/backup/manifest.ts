@@ -5,7 +5,7 @@ import { createFailure, createSuccess, type Result } from '../../domain/result';
 import type { Instant } from '../../domain/time';
 import { FORMAT_VERSION, migrateDocument } from '../migrations';
 import { hasSafePaths, hasUniqueEntryNames } from './entryNames';
-import { REFUSALS } from './refusals';
+import { BACKUP_ERRORS } from './backupErrors';
 
 const FORMAT_NAME = 'team-workflow-planner-backup';
 
@@ -34,10 +34,10 @@ function parseProject(data: unknown, formatVersion: number): Result<Project> {
   if (!parsed.success) {
     // An intact backup can name a zone that is newer than this device's time zone database.
     const isZoneOnly = parsed.error.issues.every(({ path }) => path.at(-1) === 'timeZone');
-    return createFailure(isZoneOnly ? REFUSALS.unknownTimeZone : REFUSALS.damaged);
+    return createFailure(isZoneOnly ? BACKUP_ERRORS.unknownTimeZone : BACKUP_ERRORS.damaged);
   }
   const project = parsed.data;
-  if (!hasSafePaths(project)) return createFailure(REFUSALS.unsafePath);
+  if (!hasSafePaths(project)) return createFailure(BACKUP_ERRORS.unsafePath);
   const violation = findInvariantViolation(project);
   if (violation) return createFailure(`“${project.name}” can’t be restored. ${violation}`);
   return createSuccess(project);
@@ -46,8 +46,8 @@ function parseProject(data: unknown, formatVersion: number): Result<Project> {
 /** Throws when `json` does not match the schemas. */
 function parseManifestJson(json: unknown): Result<Manifest> {
   const header = headerSchema.safeParse(json);
-  if (!header.success) return createFailure(REFUSALS.foreign);
-  if (header.data.formatVersion > FORMAT_VERSION) return createFailure(REFUSALS.newerVersion);
+  if (!header.success) return createFailure(BACKUP_ERRORS.foreign);
+  if (header.data.formatVersion > FORMAT_VERSION) return createFailure(BACKUP_ERRORS.newerVersion);
 
   const body = bodySchema.parse(json);
   const projects: Project[] = [];
@@ -57,7 +57,7 @@ function parseManifestJson(json: unknown): Result<Manifest> {
     projects.push(project.value);
   }
   const hasUniqueIds = new Set(projects.map(({ id }) => id)).size === projects.length;
-  if (!hasUniqueIds || !hasUniqueEntryNames(projects)) return createFailure(REFUSALS.damaged);
+  if (!hasUniqueIds || !hasUniqueEntryNames(projects)) return createFailure(BACKUP_ERRORS.damaged);
   return createSuccess({ ...body, projects });
 }
 
@@ -65,6 +65,6 @@ export function parseManifest(text: string): Result<Manifest> {
   try {
     return parseManifestJson(JSON.parse(text));
   } catch {
-    return createFailure(REFUSALS.damaged);
+    return createFailure(BACKUP_ERRORS.damaged);
   }
 }

@@ -9,7 +9,7 @@ import type { Services } from '../../services/services';
 import { escapesDirectory, getEntryName, MANIFEST_NAME } from './entryNames';
 import { findSpaceError } from './freeSpace';
 import { parseManifest, type Manifest } from './manifest';
-import { describeMissingFile, describeOversizedPart, REFUSALS } from './refusals';
+import { describeMissingFile, describeOversizedPart, BACKUP_ERRORS } from './backupErrors';
 
 /** The manifest is parsed in memory. 500 projects of 30 steps take about 10 MB. */
 const MAX_MANIFEST_BYTES = 100_000_000;
@@ -67,7 +67,7 @@ async function readManifest(
     await archiver.extractEntries(archivePath, [entry.path], outputDirectory, () => undefined);
     return parseManifest(await fileSystem.readTextFile(`${outputDirectory}/${entry.path}`));
   } catch {
-    return createFailure(REFUSALS.damaged);
+    return createFailure(BACKUP_ERRORS.damaged);
   }
 }
 
@@ -77,12 +77,14 @@ export async function readBackup(
   { path: archivePath, name }: Pick<PickedFile, 'path' | 'name'>,
 ): Promise<Result<Backup>> {
   const entries = await services.archiver.listEntries(archivePath).catch(() => null);
-  if (!entries) return createFailure(/\.zip$/i.test(name) ? REFUSALS.truncated : REFUSALS.foreign);
-  if (entries.some(({ path }) => escapesDirectory(path))) return createFailure(REFUSALS.unsafePath);
+  if (!entries)
+    return createFailure(/\.zip$/i.test(name) ? BACKUP_ERRORS.truncated : BACKUP_ERRORS.foreign);
+  if (entries.some(({ path }) => escapesDirectory(path)))
+    return createFailure(BACKUP_ERRORS.unsafePath);
 
   // A backup that was unpacked and zipped again has its entries inside a directory.
   const manifestEntry = entries.find(({ path }) => getEntryName(path) === MANIFEST_NAME);
-  if (!manifestEntry) return createFailure(REFUSALS.foreign);
+  if (!manifestEntry) return createFailure(BACKUP_ERRORS.foreign);
   const directoryPrefix = manifestEntry.path.slice(0, -MANIFEST_NAME.length);
 
   const manifest = await readManifest(services, archivePath, manifestEntry);

@@ -7,7 +7,7 @@ import type { Services } from '../../services/services';
 import { listAttachments } from '../attachments';
 import { findSpaceError, sumBytes } from './freeSpace';
 import { getOutputDirectory, type Backup } from './readBackup';
-import { describeMissingFile, REFUSALS } from './refusals';
+import { describeMissingFile, BACKUP_ERRORS } from './backupErrors';
 
 interface RestorableFile {
   file: FileItem;
@@ -46,7 +46,7 @@ export async function extractFiles(
   try {
     await archiver.extractEntries(archivePath, entryPaths, outputDirectory, onProgress);
   } catch {
-    return createFailure(REFUSALS.damaged);
+    return createFailure(BACKUP_ERRORS.damaged);
   }
   for (const { file, entry } of files) {
     // The archiver skips a symbolic link without an error.

@@ -12,7 +12,7 @@ import { duplicateProject } from '../../domain/projects/duplicateProject';
 import {
   getRunFinish,
   getRunFormValues,
-  getUsualHoursByStepId,
+  getMedianHoursByStepId,
   validateRunForm,
 } from '../../domain/projects/runInput';
 import { createSuccess } from '../../domain/result';
@@ -24,7 +24,7 @@ import { SwitchRow } from '../../ui/SwitchRow';
 import { TextField } from '../../ui/TextField';
 import { RunStartField } from './RunStartField';
 import { RunSummaryCard } from './RunSummaryCard';
-import { UsualDurationsField } from './UsualDurationsField';
+import { MedianDurationsField } from './MedianDurationsField';
 
 export const RunAgainScreen = withProject<ScreenProps<'RunAgain'>>(function RunAgain({
   project: source,
@@ -38,21 +38,21 @@ export const RunAgainScreen = withProject<ScreenProps<'RunAgain'>>(function RunA
   const { values, errors, updateValues } = form;
 
   const pastRuns = usePastRuns(source.processId);
-  const usualHoursByStepId = useMemo(
-    () => getUsualHoursByStepId(source, pastRuns),
+  const medianHoursByStepId = useMemo(
+    () => getMedianHoursByStepId(source, pastRuns),
     [source, pastRuns],
   );
   const finishes = useMemo(
     () => ({
       estimated: getRunFinish(source, values.startAt, now),
-      usual: getRunFinish(source, values.startAt, now, usualHoursByStepId),
+      median: getRunFinish(source, values.startAt, now, medianHoursByStepId),
     }),
-    [source, values.startAt, now, usualHoursByStepId],
+    [source, values.startAt, now, medianHoursByStepId],
   );
 
   function createRun() {
-    form.submitValues(({ name, startAt, adoptsUsualDurations, archivesSource }) => {
-      const estHoursByStepId = adoptsUsualDurations ? usualHoursByStepId : undefined;
+    form.submitValues(({ name, startAt, usesMedianDurations, archivesSource }) => {
+      const estHoursByStepId = usesMedianDurations ? medianHoursByStepId : undefined;
       const run = dispatch(
         addProject((context) =>
           duplicateProject(source, { name, startAt, estHoursByStepId }, context),
@@ -88,15 +88,15 @@ export const RunAgainScreen = withProject<ScreenProps<'RunAgain'>>(function RunA
       <RunSummaryCard
         source={source}
         startAt={values.startAt}
-        expectedFinish={values.adoptsUsualDurations ? finishes.usual : finishes.estimated}
+        expectedFinish={values.usesMedianDurations ? finishes.median : finishes.estimated}
       />
-      {usualHoursByStepId.size > 0 && (
-        <UsualDurationsField
+      {medianHoursByStepId.size > 0 && (
+        <MedianDurationsField
           source={source}
-          usualHoursByStepId={usualHoursByStepId}
-          finishShiftMs={(finishes.usual ?? 0) - (finishes.estimated ?? 0)}
-          isOn={values.adoptsUsualDurations}
-          onChange={(adoptsUsualDurations) => updateValues({ adoptsUsualDurations })}
+          medianHoursByStepId={medianHoursByStepId}
+          finishShiftMs={(finishes.median ?? 0) - (finishes.estimated ?? 0)}
+          isOn={values.usesMedianDurations}
+          onChange={(usesMedianDurations) => updateValues({ usesMedianDurations })}
         />
       )}
       {!source.isArchived && (

@@ -1,5 +1,5 @@
 import {
-  buildRelay,
+  buildTwoStepProject,
   createNotificationHarness,
 } from '../../../test/support/createNotificationHarness';
 import { buildProject, buildSteps, MONDAY_0900 } from '../../../test/support/builders';
@@ -10,7 +10,7 @@ import { undoProjectChange } from '../projectThunks';
 
 describe('work-start notifications', () => {
   test('Finish names the assignee of the step that became ready', async () => {
-    const app = await createNotificationHarness([buildRelay()]);
+    const app = await createNotificationHarness([buildTwoStepProject()]);
 
     await app.finishStep('a');
 
@@ -34,7 +34,7 @@ describe('work-start notifications', () => {
   });
 
   test('a repeated Finish delivers one notification', async () => {
-    const app = await createNotificationHarness([buildRelay()]);
+    const app = await createNotificationHarness([buildTwoStepProject()]);
 
     await app.finishStep('a');
     await app.finishStep('a');
@@ -43,7 +43,7 @@ describe('work-start notifications', () => {
   });
 
   test('Start withdraws it', async () => {
-    const app = await createNotificationHarness([buildRelay()]);
+    const app = await createNotificationHarness([buildTwoStepProject()]);
     await app.finishStep('a');
 
     await app.startStep('b');
@@ -52,7 +52,7 @@ describe('work-start notifications', () => {
   });
 
   test('Reopen withdraws it', async () => {
-    const app = await createNotificationHarness([buildRelay()]);
+    const app = await createNotificationHarness([buildTwoStepProject()]);
     await app.finishStep('a');
 
     await app.updateProject((project, context) => reopenStep(project, 'a', context));
@@ -61,7 +61,7 @@ describe('work-start notifications', () => {
   });
 
   test('Undo withdraws it', async () => {
-    const app = await createNotificationHarness([buildRelay()]);
+    const app = await createNotificationHarness([buildTwoStepProject()]);
     const change = await app.finishStep('a');
 
     await app.dispatch(undoProjectChange(change.value));
@@ -70,7 +70,7 @@ describe('work-start notifications', () => {
   });
 
   test('an unrelated edit leaves it displayed', async () => {
-    const app = await createNotificationHarness([buildRelay()]);
+    const app = await createNotificationHarness([buildTwoStepProject()]);
     await app.finishStep('a');
 
     await app.editProject({ description: 'Edited' });
@@ -79,7 +79,7 @@ describe('work-start notifications', () => {
   });
 
   test('a rework request tells the assignee of its target why', async () => {
-    const app = await createNotificationHarness([buildRelay()]);
+    const app = await createNotificationHarness([buildTwoStepProject()]);
     await app.finishStep('a');
     await app.startStep('b');
 
@@ -105,7 +105,7 @@ describe('comment notifications', () => {
   }
 
   test('a comment by another member is displayed', async () => {
-    const app = await createNotificationHarness([buildRelay()]);
+    const app = await createNotificationHarness([buildTwoStepProject()]);
 
     await commentOnA(app, 'mina');
 
@@ -115,7 +115,7 @@ describe('comment notifications', () => {
   });
 
   test('a comment by the assignee is not displayed', async () => {
-    const app = await createNotificationHarness([buildRelay()]);
+    const app = await createNotificationHarness([buildTwoStepProject()]);
 
     await commentOnA(app, 'jun');
 
@@ -123,7 +123,7 @@ describe('comment notifications', () => {
   });
 
   test('deleting the comment withdraws it', async () => {
-    const app = await createNotificationHarness([buildRelay()]);
+    const app = await createNotificationHarness([buildTwoStepProject()]);
     await commentOnA(app, 'mina');
 
     await app.updateProject((project) => deleteComment(project, project.comments[0].id));

@@ -1,5 +1,5 @@
 import {
-  buildRelay,
+  buildTwoStepProject,
   createNotificationHarness,
 } from '../../../test/support/createNotificationHarness';
 import { buildProject, buildSteps, getJanuaryTime } from '../../../test/support/builders';
@@ -10,7 +10,7 @@ describe('permission', () => {
   const unstartedProject = buildProject({ steps: buildSteps('a:1 b:1:a') });
 
   test('launch and foreground do not prompt, even with work in progress', async () => {
-    const app = await createNotificationHarness([buildRelay()], 'undetermined');
+    const app = await createNotificationHarness([buildTwoStepProject()], 'undetermined');
 
     await app.dispatch(lifecycleChanged('foreground'));
 
@@ -42,7 +42,7 @@ describe('permission', () => {
   });
 
   test('the Finish that prompts is still announced', async () => {
-    const app = await createNotificationHarness([buildRelay()], 'undetermined');
+    const app = await createNotificationHarness([buildTwoStepProject()], 'undetermined');
 
     await app.finishStep('a');
 
@@ -50,7 +50,7 @@ describe('permission', () => {
   });
 
   test('nothing prompts while the preferences are off', async () => {
-    const app = await createNotificationHarness([buildRelay()], 'undetermined');
+    const app = await createNotificationHarness([buildTwoStepProject()], 'undetermined');
     await app.dispatch(settingsChanged({ notifyStart: false, notifySchedule: false }));
 
     await app.finishStep('a');
@@ -59,13 +59,13 @@ describe('permission', () => {
   });
 
   test('nothing is scheduled while it is denied', async () => {
-    const app = await createNotificationHarness([buildRelay()], 'denied');
+    const app = await createNotificationHarness([buildTwoStepProject()], 'denied');
 
     expect(app.getPendingTitles()).toEqual([]);
   });
 
   test('allowing it in the system settings schedules on return', async () => {
-    const app = await createNotificationHarness([buildRelay()], 'denied');
+    const app = await createNotificationHarness([buildTwoStepProject()], 'denied');
 
     app.permissions.setStatus('notifications', 'granted');
     await app.dispatch(lifecycleChanged('foreground'));

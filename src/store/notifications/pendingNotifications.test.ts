@@ -1,5 +1,5 @@
 import {
-  buildRelay,
+  buildTwoStepProject,
   createNotificationHarness,
 } from '../../../test/support/createNotificationHarness';
 import {
@@ -15,7 +15,7 @@ import { settingsChanged } from '../settingsSlice';
 
 describe('schedule notifications', () => {
   test('one is delivered when the estimate runs out', async () => {
-    const app = await createNotificationHarness([buildRelay()]);
+    const app = await createNotificationHarness([buildTwoStepProject()]);
 
     await app.setNow(getMondayTime('11:00'));
 
@@ -23,7 +23,7 @@ describe('schedule notifications', () => {
   });
 
   test('Finish replaces the pending one with that of the successor', async () => {
-    const app = await createNotificationHarness([buildRelay()]);
+    const app = await createNotificationHarness([buildTwoStepProject()]);
     await app.setNow(getMondayTime('10:00'));
 
     await app.finishStep('a');
@@ -34,7 +34,7 @@ describe('schedule notifications', () => {
   });
 
   test('a longer estimate withdraws the delivered one and schedules it again', async () => {
-    const project = buildRelay();
+    const project = buildTwoStepProject();
     const app = await createNotificationHarness([project]);
     await app.setNow(getMondayTime('11:30'));
 
@@ -47,7 +47,7 @@ describe('schedule notifications', () => {
   });
 
   test('a renamed project changes the pending text', async () => {
-    const app = await createNotificationHarness([buildRelay()]);
+    const app = await createNotificationHarness([buildTwoStepProject()]);
 
     await app.editProject({ name: 'Relaunch' });
 
@@ -114,7 +114,7 @@ describe('clearing', () => {
       (app) => app.dispatch(settingsChanged({ notifyStart: false, notifySchedule: false })),
     ],
   ])('%s leaves nothing pending or displayed', async (_name, clear) => {
-    const app = await createNotificationHarness([buildRelay()]);
+    const app = await createNotificationHarness([buildTwoStepProject()]);
     await app.finishStep('a');
 
     await clear(app);
@@ -125,7 +125,10 @@ describe('clearing', () => {
 
 describe('platform behaviour', () => {
   test('the pass after a failed one repairs the pending list', async () => {
-    const app = await createNotificationHarness([buildRelay(), buildProject({ id: 'other' })]);
+    const app = await createNotificationHarness([
+      buildTwoStepProject(),
+      buildProject({ id: 'other' }),
+    ]);
     jest.spyOn(app.permissions, 'getStatus').mockRejectedValueOnce(new Error('Service is down'));
     await app.finishStep('a');
 
@@ -135,7 +138,7 @@ describe('platform behaviour', () => {
   });
 
   test('an elapsed trigger that the platform has not yet delivered stays pending', async () => {
-    const app = await createNotificationHarness([buildRelay()]);
+    const app = await createNotificationHarness([buildTwoStepProject()]);
     jest.spyOn(app.clock, 'getNow').mockReturnValue(getMondayTime('11:10'));
 
     await app.dispatch(lifecycleChanged('foreground'));
@@ -144,7 +147,7 @@ describe('platform behaviour', () => {
   });
 
   test('a return to the foreground re-arms the pending triggers', async () => {
-    const app = await createNotificationHarness([buildRelay()]);
+    const app = await createNotificationHarness([buildTwoStepProject()]);
     const scheduleNotification = jest.spyOn(app.notifications, 'scheduleNotification');
 
     await app.dispatch(lifecycleChanged('foreground'));

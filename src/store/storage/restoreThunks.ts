@@ -9,7 +9,7 @@ import {
   readBackup,
   type Backup,
 } from '../../persistence/backup/readBackup';
-import { REFUSALS } from '../../persistence/backup/refusals';
+import { BACKUP_ERRORS } from '../../persistence/backup/backupErrors';
 import {
   extractFiles,
   findRestorableFiles,
@@ -114,7 +114,7 @@ export function restoreBackup(
     const { fileSystem } = services;
     const confirmedState = getState();
     const mergedProjects = mergeProjects(selectProjects(confirmedState), projects);
-    if (!hasUniqueEntryNames(mergedProjects)) return createFailure(REFUSALS.damaged);
+    if (!hasUniqueEntryNames(mergedProjects)) return createFailure(BACKUP_ERRORS.damaged);
 
     async function restoreFilesAndProjects(): Promise<Result<null>> {
       const files = await findRestorableFiles(fileSystem, backup, mergedProjects);

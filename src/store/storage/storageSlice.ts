@@ -43,7 +43,7 @@ const storageSlice = createSlice({
     },
     /** Storage now holds the current document of each of these projects. */
     projectsSaved(state, action: PayloadAction<string[]>) {
-      forgetProjects(state, action.payload);
+      removeProjectEntries(state, action.payload);
     },
     saveFailureReported(state) {
       state.failedSaveCount++;
@@ -57,10 +57,12 @@ const storageSlice = createSlice({
     },
   },
   extraReducers: (builder) =>
-    builder.addCase(projectDeleted, (state, action) => forgetProjects(state, [action.payload])),
+    builder.addCase(projectDeleted, (state, action) =>
+      removeProjectEntries(state, [action.payload]),
+    ),
 });
 
-function forgetProjects(state: typeof initialState, projectIds: string[]): void {
+function removeProjectEntries(state: typeof initialState, projectIds: string[]): void {
   state.unsavedProjectIds = state.unsavedProjectIds.filter((id) => !projectIds.includes(id));
   state.unreadableProjects = state.unreadableProjects.filter(({ id }) => !projectIds.includes(id));
 }

@@ -9,7 +9,7 @@ import { saveSettings, saveTombstone } from '../../persistence/documents';
 import { erasePendingDocuments } from '../../persistence/eraseDocuments';
 import { loadProjects, loadSettings } from '../../persistence/loadDocuments';
 import { setMarker } from '../../persistence/markers';
-import { settleRestore } from '../../persistence/stagedRestore';
+import { resolveStagedRestore } from '../../persistence/stagedRestore';
 import { getAbsolutePath } from '../../services/fileSystem';
 import { projectDeleted, projectsLoaded } from '../projectsSlice';
 import { selectProjects, selectSettings } from '../selectors';
@@ -29,7 +29,7 @@ export function loadStoredData(): AppThunk<Promise<boolean>> {
   return (dispatch, _getState, services) => {
     const { storage, fileSystem } = services;
     erasePendingDocuments(storage);
-    settleRestore(storage);
+    resolveStagedRestore(storage);
     const { projects, unreadableProjects, tombstoneIds } = loadProjects(storage);
     const settings = loadSettings(storage);
 

@@ -1,7 +1,7 @@
 import { formatBytes } from '../../domain/format/quantities';
 
 /** Why a backup is not restored, as text for the user. */
-export const REFUSALS = {
+export const BACKUP_ERRORS = {
   foreign: 'This file isn’t a Team Workflow Planner backup.',
   truncated:
     'This file isn’t a complete zip archive. If it is a backup, it was cut short: copy it to this phone again.',

@@ -9,10 +9,10 @@ import { SPACE } from '../../ui/theme';
 
 const MAX_LISTED_CHANGE_COUNT = 4;
 
-interface UsualDurationsFieldProps {
+interface MedianDurationsFieldProps {
   source: Project;
-  usualHoursByStepId: ReadonlyMap<string, number>;
-  /** Positive when the usual durations give a later finish than the estimates. */
+  medianHoursByStepId: ReadonlyMap<string, number>;
+  /** Positive when the median durations give a later finish than the estimates. */
   finishShiftMs: number;
   isOn: boolean;
   onChange: (isOn: boolean) => void;
@@ -24,24 +24,24 @@ function describeFinishShift(shiftMs: number): string {
 }
 
 /** The largest change first. */
-function getEstimateChanges({ steps }: Project, usualHoursByStepId: ReadonlyMap<string, number>) {
+function getEstimateChanges({ steps }: Project, medianHoursByStepId: ReadonlyMap<string, number>) {
   return steps
     .flatMap((step) => {
-      const usualHours = usualHoursByStepId.get(step.id);
-      if (usualHours === undefined) return [];
-      return { step, usualHours, differenceHours: Math.abs(usualHours - step.estHours) };
+      const medianHours = medianHoursByStepId.get(step.id);
+      if (medianHours === undefined) return [];
+      return { step, medianHours, differenceHours: Math.abs(medianHours - step.estHours) };
     })
     .sort((first, second) => second.differenceHours - first.differenceHours);
 }
 
-export function UsualDurationsField({
+export function MedianDurationsField({
   source,
-  usualHoursByStepId,
+  medianHoursByStepId,
   finishShiftMs,
   isOn,
   onChange,
-}: UsualDurationsFieldProps) {
-  const changes = getEstimateChanges(source, usualHoursByStepId);
+}: MedianDurationsFieldProps) {
+  const changes = getEstimateChanges(source, medianHoursByStepId);
   const unlistedCount = changes.length - MAX_LISTED_CHANGE_COUNT;
   return (
     <RowGroup>
@@ -53,14 +53,14 @@ export function UsualDurationsField({
       />
       {isOn && (
         <View style={styles.changes}>
-          {changes.slice(0, MAX_LISTED_CHANGE_COUNT).map(({ step, usualHours }) => (
+          {changes.slice(0, MAX_LISTED_CHANGE_COUNT).map(({ step, medianHours }) => (
             <View key={step.id} accessible style={styles.change}>
               <Text variant="subhead" style={styles.title}>
                 {step.title}
               </Text>
               <Text variant="subhead" color="textSecondary">
                 {`${formatDuration(step.estHours)} → `}
-                <Text variant="subheadStrong">{formatDuration(usualHours)}</Text>
+                <Text variant="subheadStrong">{formatDuration(medianHours)}</Text>
               </Text>
             </View>
           ))}

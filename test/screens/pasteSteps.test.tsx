@@ -28,7 +28,7 @@ async function applyText(text: string, fields = {}) {
 async function chooseFile(file) {
   const services = await openPasteSteps();
   services.mediaPicker.queueFile(file);
-  await tapControl('Choose file');
+  await tapControl('Choose a file');
   return services;
 }
 
@@ -171,7 +171,7 @@ describe('files', () => {
     typeText('Step list', 'Typed');
     mediaPicker.queueFile({ name: 'plan.csv', content: 'title,hours\nWrite,soon' });
 
-    await tapControl('Choose file');
+    await tapControl('Choose a file');
 
     expect(screen.getByLabelText('Step list')).toHaveDisplayValue('Typed');
   });

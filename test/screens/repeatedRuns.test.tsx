@@ -123,7 +123,7 @@ describe('the likely finish', () => {
   test('explains its basis on a tap', async () => {
     await openNextRun(4);
     await tapControl(/^Likely/);
-    expect(screen.getByText('The step’s own past runs')).toBeOnTheScreen();
+    expect(screen.getByText('Their own past runs')).toBeOnTheScreen();
   });
 });
 

@@ -53,6 +53,18 @@ async function openDoneStep() {
 }
 
 describe('a new step', () => {
+  test('a wait can be entered in days', async () => {
+    const { readProject } = await openNewStep();
+    typeText('Title', 'Delivery');
+    await tapControl('Wait');
+    typeText('Estimate', '10d');
+    expect(screen.getByText('That’s 10 days.')).toBeOnTheScreen();
+
+    await tapControl('Save');
+
+    expect(readProject().steps.at(-1).estHours).toBe(240);
+  });
+
   test('is saved with every field', async () => {
     const { readProject } = await openNewStep();
 

@@ -64,6 +64,21 @@ export const STATES: ScreenState[] = [
     taps: [EPISODE, 'Rough cut', 'Send back', 'Shoot', 'Send back'],
   },
   {
+    name: 'step-sent-back',
+    scenario: 'typical',
+    taps: [EPISODE, 'Rough cut', 'Send back', 'Shoot'],
+    async prepare(phone) {
+      await phone.typeText('What needs to change?', 'The close-ups are out of focus.');
+      await phone.tapControl('Send back');
+      await phone.tapControl('Shoot');
+    },
+  },
+  {
+    name: 'step-forgotten-finish',
+    scenario: 'typical',
+    taps: [EPISODE, 'Finish Rough cut', 'Forgot to tap Finish?', /^It took the planned/],
+  },
+  {
     name: 'step-correct-times',
     scenario: 'complete',
     taps: ['Episode 13', 'Done', 'Shoot', 'Correct the times'],

@@ -23,9 +23,8 @@ interface ApplyModeSheetProps {
 /** Each choice says what it would do, or why it is refused. */
 export function ApplyModeSheet({ project, draft, onSelect, onClose }: ApplyModeSheetProps) {
   const now = useNow();
-  const modes: ApplyMode[] = isRevision(project, draft)
-    ? ['replace', 'append']
-    : ['append', 'replace'];
+  const revisesMap = isRevision(project, draft);
+  const modes: ApplyMode[] = revisesMap ? ['replace', 'append'] : ['append', 'replace'];
 
   function createAction(mode: ApplyMode): SheetAction {
     const plan = planDraft(project, draft, mode, now);
@@ -40,6 +39,7 @@ export function ApplyModeSheet({ project, draft, onSelect, onClose }: ApplyModeS
   return (
     <ActionSheet
       title="The map already has steps"
+      message={revisesMap ? 'Steps that stay keep their progress, comments and files.' : undefined}
       actions={modes.map(createAction)}
       onClose={onClose}
     />

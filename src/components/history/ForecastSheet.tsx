@@ -12,9 +12,9 @@ import { useNow } from '../hooks/useSchedule';
 import { useTimeFormatter } from '../hooks/useTimeFormatter';
 
 const SOURCES: { source: ForecastSource; title: string }[] = [
-  { source: 'step', title: 'The step’s own past runs' },
+  { source: 'step', title: 'Their own past runs' },
   { source: 'member', title: 'The assignee’s other work' },
-  { source: 'team', title: 'Everyone’s work' },
+  { source: 'team', title: 'Everyone’s past work' },
 ];
 
 interface ForecastSheetProps {
@@ -32,7 +32,7 @@ export function ForecastSheet({ forecast, onClose }: ForecastSheetProps) {
   return (
     <Sheet
       title="Likely finish"
-      message={`The open steps were played out ${forecast.trialCount} times on this phone, with durations like past ones. In 8 of 10, the project finished in this range.`}
+      message={`This phone played out the open steps ${forecast.trialCount} times, with durations like past ones. 8 times in 10, the project finished in this range.`}
       onClose={onClose}
     >
       <View>
@@ -44,7 +44,7 @@ export function ForecastSheet({ forecast, onClose }: ForecastSheetProps) {
             <ListRow title="Chance by the due date" value={formatProbability(onTimeProbability)} />
           )}
         </RowGroup>
-        <SectionHeader title="Learned from" />
+        <SectionHeader title="What the open steps are based on" />
         <RowGroup>
           {SOURCES.filter(({ source }) => stepCountsBySource[source] > 0).map(
             ({ source, title }) => (
@@ -57,9 +57,8 @@ export function ForecastSheet({ forecast, onClose }: ForecastSheetProps) {
           )}
         </RowGroup>
         <SectionFooter>
-          The range can start after the expected finish, which assumes that every step starts at
-          once and keeps to its estimate. The range allows for the overruns and waits in your
-          History.
+          The expected finish assumes that every step starts at once and keeps to its estimate. This
+          range adds the overruns and waiting in your History, so it can be later.
         </SectionFooter>
       </View>
     </Sheet>

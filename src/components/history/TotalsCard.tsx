@@ -25,7 +25,7 @@ export function TotalsCard({ totals }: { totals: HistoryTotals }) {
   const actualHours = roundTotal(totals.actualHours);
   const difference = formatDurationDifference(roundTotal(actualHours - estHours));
   const counts = `${formatCount(totals.recordCount, 'finished step')}, ${totals.lateCount || 'none'} late`;
-  const repeats = totals.repeatCount > 0 ? `, ${totals.repeatCount} redone (planned once)` : '';
+  const repeats = totals.repeatCount > 0 ? `, ${totals.repeatCount} redone` : '';
   return (
     <View>
       <FigureCard

@@ -34,6 +34,7 @@ function AiChat({ project, navigation }: ProjectScreenProps<'AiChat'>) {
       composer={composer}
       providerId={aiProviderId}
       hasConsent={aiProviders[aiProviderId].hasConsent}
+      hasSteps={project.steps.length > 0}
       onOpenSettings={openSettings}
     />
   ) : (

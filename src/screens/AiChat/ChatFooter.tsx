@@ -26,10 +26,17 @@ interface ChatFooterProps {
   composer: ChatComposer;
   providerId: AiProviderId;
   hasConsent: boolean;
+  hasSteps: boolean;
   onOpenSettings: () => void;
 }
 
-export function ChatFooter({ composer, providerId, hasConsent, onOpenSettings }: ChatFooterProps) {
+export function ChatFooter({
+  composer,
+  providerId,
+  hasConsent,
+  hasSteps,
+  onOpenSettings,
+}: ChatFooterProps) {
   const styles = useStyles();
   const windowHeight = useWindowDimensions().height;
   const [isConsentOpen, setIsConsentOpen] = useState(false);
@@ -65,7 +72,7 @@ export function ChatFooter({ composer, providerId, hasConsent, onOpenSettings }:
           <TextField
             label="Message"
             isLabelHidden
-            placeholder="Describe the work"
+            placeholder={hasSteps ? 'Describe a change' : 'Describe the work'}
             multiline
             readOnly={isSending}
             value={isSending ? '' : text}

@@ -19,7 +19,7 @@ function listRevisionPrompts(lastStepTitle: string): string[] {
   return [
     `Add a legal review before ${lastStepTitle}`,
     'Which steps could run at the same time?',
-    'Split the longest step into smaller ones.',
+    'Split the longest step into smaller ones',
   ];
 }
 

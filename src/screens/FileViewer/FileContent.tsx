@@ -50,7 +50,7 @@ export function FileContent({ file, storedFile, onOpen }: FileContentProps) {
           title={EXTERNAL_FILE_TITLES[file.kind]}
           message="Open it in your phone’s viewer, or share it with another app."
         >
-          <Button label="Open" icon={ExternalLink} onPress={onOpen} style={styles.openButton} />
+          <Button label="Open" icon={ExternalLink} onPress={onOpen} />
         </EmptyState>
       )}
     </ScrollView>
@@ -61,5 +61,4 @@ const styles = StyleSheet.create({
   // The system's playback controls are white in both themes.
   player: { flex: 1, backgroundColor: DARK_THEME.colors.background },
   scrollContent: { flexGrow: 1 },
-  openButton: { alignSelf: 'center', minWidth: 180 },
 });

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { formatDurationDifference } from '../../domain/format/quantities';
+import { isRecordLate } from '../../domain/model/lookups';
 import { Text } from '../../ui/Text';
 import { createThemedStyles, RADIUS, SPACE, useTheme } from '../../ui/theme';
 
@@ -22,12 +23,7 @@ export function DurationComparison({
 }: DurationComparisonProps) {
   const styles = useStyles();
   const { colors } = useTheme();
-  const isLate = actualHours > estHours;
-  const color = isLate ? 'danger' : 'success';
-  // An overrun of seconds would otherwise read as a red "0m".
-  const differenceHours = isLate
-    ? Math.max(actualHours - estHours, 1 / 60)
-    : actualHours - estHours;
+  const color = isRecordLate({ estHours, actualHours }) ? 'danger' : 'success';
   const scaleHours = Math.max(estHours / ESTIMATE_FRACTION, actualHours);
   const getOffset = (hours: number) => `${(100 * hours) / scaleHours}%` as const;
 
@@ -38,7 +34,7 @@ export function DurationComparison({
           {title}
         </Text>
         <Text variant="subheadStrong" color={color} isTabular>
-          {formatDurationDifference(differenceHours)}
+          {formatDurationDifference(actualHours - estHours)}
         </Text>
       </View>
       {captions.map((caption, index) => (

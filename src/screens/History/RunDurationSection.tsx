@@ -9,6 +9,7 @@ import { Text } from '../../ui/Text';
 import { createThemedStyles, SPACE } from '../../ui/theme';
 
 const PLOT_HEIGHT = 128;
+const MAX_NAMED_RUN_COUNT = 4;
 
 export function RunDurationSection({ runDurations }: { runDurations: readonly RunDuration[] }) {
   const styles = useStyles();
@@ -41,20 +42,32 @@ export function RunDurationSection({ runDurations }: { runDurations: readonly Ru
         </Text>
       </View>
       <RunChart runDurations={runDurations} />
-      <View aria-hidden style={styles.axis}>
-        {[first, latest].map(({ run }) => (
-          <Text
-            key={run.id}
-            variant="caption"
-            color="textSecondary"
-            numberOfLines={1}
-            style={styles.runName}
-          >
-            {run.name}
-          </Text>
-        ))}
-      </View>
+      <RunNames runDurations={runDurations} />
     </Card>
+  );
+}
+
+/** A name under each bar while they fit, otherwise the first and the latest. */
+function RunNames({ runDurations }: { runDurations: readonly RunDuration[] }) {
+  const styles = useStyles();
+  const namesEachRun = runDurations.length <= MAX_NAMED_RUN_COUNT;
+  const namedRuns = runDurations.filter(
+    (_runDuration, index) => namesEachRun || index === 0 || index === runDurations.length - 1,
+  );
+  return (
+    <View aria-hidden style={namesEachRun ? styles.columns : styles.axis}>
+      {namedRuns.map(({ run }) => (
+        <Text
+          key={run.id}
+          variant="caption"
+          color="textSecondary"
+          numberOfLines={namesEachRun ? 2 : 1}
+          style={namesEachRun ? styles.columnName : styles.runName}
+        >
+          {run.name}
+        </Text>
+      ))}
+    </View>
   );
 }
 
@@ -105,10 +118,13 @@ const useStyles = createThemedStyles(({ colors }) => ({
   card: { gap: SPACE.sm },
   axis: { flexDirection: 'row', justifyContent: 'space-between', gap: SPACE.lg },
   runName: { flexShrink: 1 },
+  columns: { flexDirection: 'row', gap: 6 },
+  columnName: { flex: 1, textAlign: 'center' },
   legend: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   legendMark: { width: 14, height: 2, borderRadius: 1, backgroundColor: colors.text },
   plot: {
     flexDirection: 'row',
+    justifyContent: 'space-around',
     gap: 6,
     height: PLOT_HEIGHT + 2,
     marginTop: SPACE.xs,
@@ -116,7 +132,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderBottomWidth: 1,
     borderColor: colors.separator,
   },
-  column: { flex: 1, justifyContent: 'flex-end' },
+  column: { flex: 1, maxWidth: 48, justifyContent: 'flex-end' },
   bar: {
     minHeight: 2,
     borderTopLeftRadius: 5,

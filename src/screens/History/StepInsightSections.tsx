@@ -31,7 +31,7 @@ export function OverrunSection({ steps }: { steps: readonly StepInsight[] }) {
               <DurationComparison
                 title={title}
                 captions={[
-                  `Planned ${formatDuration(estHours)} · usually takes ${formatDuration(actualHours)}`,
+                  `Planned ${formatDuration(estHours)} · ${runCount === 1 ? 'took' : 'usually takes'} ${formatDuration(actualHours)}`,
                   `Late in ${lateCount} of ${formatCount(runCount, 'run')}`,
                 ]}
                 estHours={estHours}
@@ -73,7 +73,7 @@ export function QueueSection({ steps, queueHoursPerRun }: QueueSectionProps) {
               />
             ))}
           </RowGroup>
-          <SectionFooter>The usual time from a step becoming ready to its Start.</SectionFooter>
+          <SectionFooter>From a step becoming ready until someone starts it.</SectionFooter>
         </>
       )}
     </>

@@ -78,7 +78,7 @@ export function StepListEditor({ project, text, onChangeText, onPreview }: StepL
       footer={
         <ButtonRow>
           <Button
-            label="Choose file"
+            label="Choose a file"
             icon={FileUp}
             variant="secondary"
             isBusy={isPicking}

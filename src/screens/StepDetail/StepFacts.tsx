@@ -8,7 +8,7 @@ import {
   formatDurationDifference,
   formatElapsedTime,
 } from '../../domain/format/quantities';
-import { getAssigneeLabel } from '../../domain/format/stepLabels';
+import { formatEstimate, getAssigneeLabel } from '../../domain/format/stepLabels';
 import { findSteps } from '../../domain/model/lookups';
 import type { Project, Step } from '../../domain/model/project';
 import { getSlackHoursById } from '../../domain/schedule/slack';
@@ -34,7 +34,7 @@ function getHoursFormat(step: Step) {
 
 function describeDuration({ step, status, spentHours }: ScheduledStep): string {
   const formatHours = getHoursFormat(step);
-  const estimate = formatHours(step.estHours);
+  const estimate = formatEstimate(step);
   if (status === 'in_progress') return `${formatHours(spentHours)} of ${estimate}`;
   if (status !== 'done') return estimate;
   const difference = formatDurationDifference(spentHours - step.estHours);
@@ -62,7 +62,7 @@ export function StepFacts({ project, schedule, entry }: StepFactsProps) {
 
   return (
     <RowGroup>
-      <Fact label={step.kind === 'delay' ? 'Kind' : 'Assignee'}>
+      <Fact label={step.kind === 'delay' ? 'Type' : 'Assignee'}>
         <AvatarValue project={project} step={step} text={getAssigneeLabel(project, step)} />
       </Fact>
       <Fact label={status === 'done' ? 'Actual' : 'Planned'}>
@@ -114,13 +114,19 @@ function AvatarValue({ project, step, text }: { project: Project; step: Step; te
 
 function StepLinks({ label, project, steps }: { label: string; project: Project; steps: Step[] }) {
   const navigation = useAppNavigation();
+
+  function openStep(stepId: string) {
+    // Unlike `navigate`, `push` would add a second screen for a double tap.
+    if (navigation.isFocused()) navigation.push('StepDetail', { projectId: project.id, stepId });
+  }
+
   return (
     <Fact label={label}>
       {steps.slice(0, MAX_LINK_COUNT).map((step) => (
         <Touchable
           key={step.id}
           accessibilityHint={getAssigneeLabel(project, step)}
-          onPress={() => navigation.push('StepDetail', { projectId: project.id, stepId: step.id })}
+          onPress={() => openStep(step.id)}
           style={styles.link}
         >
           <AvatarValue project={project} step={step} text={step.title} />

@@ -1,11 +1,12 @@
 import { FormSection } from '../../components/form/FormScreen';
-import { formatDuration } from '../../domain/format/quantities';
+import { formatEstimate } from '../../domain/format/stepLabels';
 import type { Step } from '../../domain/model/project';
-import { parseDuration } from '../../domain/parseDuration';
+import { parseEstimate } from '../../domain/parseDuration';
 import { Chip, ChipGroup } from '../../ui/Chip';
 import { TextField } from '../../ui/TextField';
 
-const PRESET_HOURS = { work: [0.25, 0.5, 1, 2, 4, 8], delay: [1, 4, 12, 24, 48] };
+const PRESET_HOURS = { work: [0.25, 0.5, 1, 2, 4, 8], delay: [1, 4, 24, 48, 168] };
+const PLACEHOLDERS = { work: '1.5, 90m or 1h 30m', delay: '12h or 3 days' };
 
 interface EstimateFieldProps {
   kind: Step['kind'];
@@ -15,13 +16,14 @@ interface EstimateFieldProps {
 }
 
 export function EstimateField({ kind, text, error, onChange }: EstimateFieldProps) {
-  const hours = parseDuration(text);
-  const formattedText = hours.ok ? formatDuration(hours.value) : text;
+  const formatHours = (estHours: number) => formatEstimate({ kind, estHours });
+  const hours = parseEstimate(text, kind);
+  const formattedText = hours.ok ? formatHours(hours.value) : text;
   return (
     <FormSection fieldName="estHours">
       <TextField
         label="Estimate"
-        placeholder="1.5, 90m or 1h 30m"
+        placeholder={PLACEHOLDERS[kind]}
         // A decimal pad lacks ":", "h" and "m". Android shows its text keyboard for this type.
         keyboardType="numbers-and-punctuation"
         autoCapitalize="none"
@@ -34,7 +36,7 @@ export function EstimateField({ kind, text, error, onChange }: EstimateFieldProp
         onChangeText={onChange}
       />
       <ChipGroup>
-        {PRESET_HOURS[kind].map(formatDuration).map((presetText) => (
+        {PRESET_HOURS[kind].map(formatHours).map((presetText) => (
           <Chip
             key={presetText}
             role="radio"

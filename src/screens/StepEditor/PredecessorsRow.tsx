@@ -1,8 +1,8 @@
 import { useMemo, useState } from 'react';
 import { useNow } from '../../components/hooks/useSchedule';
 import { StepAvatar } from '../../components/MemberAvatar';
-import { formatDuration, formatNameList } from '../../domain/format/quantities';
-import { getAssigneeLabel } from '../../domain/format/stepLabels';
+import { formatNameList } from '../../domain/format/quantities';
+import { formatEstimate, getAssigneeLabel } from '../../domain/format/stepLabels';
 import type { Project, Step } from '../../domain/model/project';
 import { getPredecessorOptions, type PredecessorOption } from '../../domain/steps/stepInput';
 import { toggleItem } from '../../domain/collections';
@@ -56,7 +56,7 @@ export function PredecessorsRow({ project, step, predecessorIds, onChange }: Pre
             title: label,
             subtitle:
               disabledReason ??
-              `${getAssigneeLabel(project, candidate)} · ${formatDuration(candidate.estHours)}`,
+              `${getAssigneeLabel(project, candidate)} · ${formatEstimate(candidate)}`,
             leading: <StepAvatar project={project} step={candidate} size="medium" />,
             // A choice that became invalid while the form was open can still be removed.
             isDisabled: disabledReason !== null && !predecessorIds.includes(candidate.id),

@@ -5,7 +5,7 @@ import { PastRunsCard } from '../../components/history/PastRunsCard';
 import { useNow } from '../../components/hooks/useSchedule';
 import { formatDuration } from '../../domain/format/quantities';
 import type { Project, Step } from '../../domain/model/project';
-import { parseDuration } from '../../domain/parseDuration';
+import { parseEstimate } from '../../domain/parseDuration';
 import { getDefaultEarliestStart, getLockedFields } from '../../domain/steps/stepInput';
 import { RowGroup } from '../../ui/Card';
 import { Field } from '../../ui/Field';
@@ -37,7 +37,7 @@ export function StepFields({ project, step, form, titleRef }: StepFieldsProps) {
   const { values, errors, updateValues } = form;
   const now = useNow();
   const lockReasons = getLockedFields(project, step, now);
-  const typedEstimate = parseDuration(values.estHours);
+  const typedEstimate = parseEstimate(values.estHours, values.kind);
   const adoptDuration = (hours: number) => updateValues({ estHours: formatDuration(hours) });
 
   return (

@@ -22,6 +22,9 @@ import { useNotificationPresses } from './useNotificationPresses';
 
 const Stack = createNativeStackNavigator<RouteParams>();
 
+/** From iOS 26 a rightward drag anywhere goes back, which competes with panning a map or a photo. */
+const EDGE_SWIPE_ONLY = { fullScreenGestureEnabled: false };
+
 export function RootNavigator() {
   useNotificationPresses();
   const { colors } = useTheme();
@@ -57,7 +60,7 @@ export function RootNavigator() {
       <Stack.Screen
         name="ProcessMap"
         component={ProcessMapScreen}
-        options={{ title: 'Process map' }}
+        options={{ title: 'Process map', ...EDGE_SWIPE_ONLY }}
       />
       <Stack.Screen
         name="PasteSteps"
@@ -72,7 +75,11 @@ export function RootNavigator() {
       />
       <Stack.Screen name="StepDetail" component={StepDetailScreen} options={{ title: '' }} />
       <Stack.Screen name="Files" component={FilesScreen} options={{ title: 'Files' }} />
-      <Stack.Screen name="FileViewer" component={FileViewerScreen} options={{ title: '' }} />
+      <Stack.Screen
+        name="FileViewer"
+        component={FileViewerScreen}
+        options={{ title: '', ...EDGE_SWIPE_ONLY }}
+      />
       <Stack.Screen name="History" component={HistoryScreen} options={{ title: 'History' }} />
       <Stack.Screen name="Settings" component={SettingsScreen} options={{ title: 'Settings' }} />
       <Stack.Screen name="Restore" component={RestoreScreen} options={{ title: 'Restore' }} />

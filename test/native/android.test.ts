@@ -118,6 +118,10 @@ describe('identity', () => {
   });
 });
 
+test('a phone stays in portrait, as on iOS', () => {
+  expect(manifest.application.activity.screenOrientation).toBe('portrait');
+});
+
 test('a release build is not signed with the debug key', () => {
   const [, releaseBuildType] = gradleScript.match(/buildTypes \{.*?release \{(.*?)\n {8}\}/s);
 

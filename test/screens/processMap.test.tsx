@@ -170,7 +170,7 @@ describe('reordering', () => {
   test('a drop in a long map counts from the first draggable row', async () => {
     await openMap({ steps: LONG_MAP });
     await tapControl('Move S7');
-    await tapControl('Drag nearby rows');
+    await tapControl('Drag to reorder');
 
     await dropRow('s7', 0);
 

@@ -5,6 +5,7 @@ const HOTEL_MAP = ['Hotel refit', 'Map'];
 /** A name, a scenario and the taps that open its map. */
 const MAPS: [string, string, (string | RegExp)[]][] = [
   ['typical', 'typical', ['Episode 14', 'Map']],
+  ['delay-steps', 'typical', ['Kitchen refit', 'Map']],
   ['long-text', 'long-text', [/^신제품/, 'Map']],
   ['3-steps', 'map-3-steps', HOTEL_MAP],
   ['16-steps', 'map-16-steps', HOTEL_MAP],

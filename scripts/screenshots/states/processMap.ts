@@ -20,7 +20,7 @@ export const STATES: ScreenState[] = [
   {
     name: 'map-drag-window',
     scenario: 'large',
-    taps: [...LARGE_MAP, FIRST_HANDLE, 'Drag nearby rows'],
+    taps: [...LARGE_MAP, FIRST_HANDLE, 'Drag to reorder'],
   },
   {
     name: 'map-out-of-order',

@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { Platform } from 'react-native';
 import { Circle, G, Rect, Text } from 'react-native-svg';
 import { StatusShape } from '../../../components/StatusIcon';
-import { formatDuration } from '../../../domain/format/quantities';
+import { formatEstimate } from '../../../domain/format/stepLabels';
 import type { Member, Step } from '../../../domain/model/project';
 import type { StepStatus } from '../../../domain/schedule/types';
 import { truncateText } from '../../../domain/text';
@@ -35,7 +35,7 @@ interface StepNodeProps {
 
 /** "2h · Jun" where the name fits, otherwise "2h". A delay step reads "Wait 48h". */
 function getDetailText(step: Step, member: Member | undefined, maxWidth: number): string {
-  const duration = formatDuration(step.estHours);
+  const duration = formatEstimate(step);
   if (step.kind === 'delay') return `Wait ${duration}`;
   const textWithName = member ? `${duration} · ${member.name}` : duration;
   const isWideNode = maxWidth >= MIN_NAMED_DETAIL_WIDTH;

@@ -1,4 +1,5 @@
-import { formatDuration, formatNameList } from '../../../domain/format/quantities';
+import { formatNameList } from '../../../domain/format/quantities';
+import { formatEstimate } from '../../../domain/format/stepLabels';
 import { findSteps } from '../../../domain/model/lookups';
 import type { Project } from '../../../domain/model/project';
 import { getSchedule } from '../../../domain/schedule/getSchedule';
@@ -59,10 +60,10 @@ export function getInitialNodeIndex({ nodes }: FlowModel): number {
 }
 
 export function describeNode(project: Project, { scheduledStep, isCritical }: FlowModelNode) {
-  const { estHours, predecessorIds } = scheduledStep.step;
+  const { predecessorIds } = scheduledStep.step;
   const predecessorTitles = findSteps(project, predecessorIds).map(({ title }) => title);
   return describeStep(project, scheduledStep, [
-    formatDuration(estHours),
+    formatEstimate(scheduledStep.step),
     predecessorTitles.length > 0 && `after ${formatNameList(predecessorTitles)}`,
     isCritical && 'decides the finish',
   ]);

@@ -72,7 +72,7 @@ export function MoveStepSheet({
   ];
   if (onStartDragging) {
     actions.push({
-      label: 'Drag nearby rows',
+      label: 'Drag to reorder',
       icon: GripVertical,
       onPress: () => onStartDragging(index),
     });

@@ -13,7 +13,7 @@ import { useMoveStep } from './useMoveStep';
 import { VirtualizedStepList } from './VirtualizedStepList';
 
 /** The draggable list is not virtualized, so a longer map drags within a window of this size. */
-const MAX_SORTABLE_ROW_COUNT = 30;
+const MAX_SORTABLE_ROW_COUNT = 50;
 /** Few enough that the row on which the window was opened is visible without scrolling. */
 const WINDOW_LEADING_ROW_COUNT = 4;
 

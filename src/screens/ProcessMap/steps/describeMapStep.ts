@@ -1,5 +1,5 @@
 import { formatCount, formatDuration } from '../../../domain/format/quantities';
-import { getAssigneeLabel } from '../../../domain/format/stepLabels';
+import { formatEstimate, getAssigneeLabel } from '../../../domain/format/stepLabels';
 import { findStep } from '../../../domain/model/lookups';
 import type { Project, Step } from '../../../domain/model/project';
 import type { ScheduledStep } from '../../../domain/schedule/types';
@@ -19,7 +19,7 @@ export function describeMapStep(
 ): string {
   return [
     getAssigneeLabel(project, step),
-    formatDuration(step.estHours),
+    formatEstimate(step),
     status === 'done' && `Took ${formatDuration(spentHours)}`,
     describePredecessors(project, step),
   ]

@@ -84,7 +84,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   layer: { position: 'absolute', top: 0, bottom: 0 },
   full: { left: 0, right: 0, borderRadius: 4, borderWidth: 1.5 },
-  waiting: { borderColor: colors.outline, backgroundColor: colors.fill },
+  waiting: { borderColor: colors.outline, backgroundColor: colors.outline },
   ready: { borderColor: colors.accent, backgroundColor: colors.accentSubtle },
   in_progress: { borderColor: colors.accent, backgroundColor: colors.accentSubtle },
   done: { borderColor: colors.success, backgroundColor: colors.success },

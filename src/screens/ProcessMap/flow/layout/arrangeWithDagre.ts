@@ -1,24 +1,27 @@
 import { Graph, layout, type EdgeLabel, type GraphLabel, type NodeLabel } from '@dagrejs/dagre';
 import type { GraphNode } from '../../../../domain/stepGraph';
+import { assignLayers } from './assignLayers';
 import { COLUMN_GAP, NODE_HEIGHT } from './dimensions';
 import { countCrossings } from './measureArrangement';
 import type { Arrangement } from './types';
 
-/** The default ranker gives the shortest edges, and takes twice as long above this count. */
-const MAX_OPTIMAL_RANKER_NODE_COUNT = 60;
-
 const MAX_RETRIED_NODE_COUNT = 12;
 
 function runDagre(steps: readonly GraphNode[], nodeWidth: number): Arrangement {
+  const { depthsById } = assignLayers(steps);
   const graph = new Graph<GraphLabel, NodeLabel, EdgeLabel>().setGraph({
     nodesep: COLUMN_GAP,
     edgesep: COLUMN_GAP,
-    ranker: steps.length <= MAX_OPTIMAL_RANKER_NODE_COUNT ? 'network-simplex' : 'tight-tree',
+    ranker: 'tight-tree',
   });
   for (const { id } of steps) graph.setNode(id, { width: nodeWidth, height: NODE_HEIGHT });
   // Dagre puts the target of a later edge further left.
   for (const { id, predecessorIds } of [...steps].reverse()) {
-    for (const predecessorId of predecessorIds) graph.setEdge(predecessorId, id, {});
+    for (const predecessorId of predecessorIds) {
+      // Fixes each step to the first row on which it can start, where dagre would let it sink.
+      const minlen = (depthsById.get(id) ?? 0) - (depthsById.get(predecessorId) ?? 0);
+      graph.setEdge(predecessorId, id, { minlen });
+    }
   }
 
   layout(graph);

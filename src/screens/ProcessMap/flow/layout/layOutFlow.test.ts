@@ -89,3 +89,9 @@ test.each([
 ])('%s is arranged with its minimum of %d crossings', (notation, crossingCount) => {
   expect(countCrossings(arrangeWithDagre(buildSteps(notation), 112))).toBe(crossingCount);
 });
+
+test('a step without predecessors is on the first row, however late it is needed', () => {
+  const { nodes } = layOutFlow(buildSteps('a:1 b:1:a c:1:b order:1 d:1:c+order'));
+
+  expect(nodes.find(({ id }) => id === 'order').y).toBe(0);
+});

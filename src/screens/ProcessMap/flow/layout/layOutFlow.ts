@@ -1,6 +1,7 @@
-import { sortTopologically, type GraphNode } from '../../../../domain/stepGraph';
+import type { GraphNode } from '../../../../domain/stepGraph';
 import { arrangeInGrid } from './arrangeInGrid';
 import { arrangeWithDagre } from './arrangeWithDagre';
+import { assignLayers } from './assignLayers';
 import { getNodeWidth, getRowGap, getStretchFactor, NODE_HEIGHT } from './dimensions';
 import { getHorizontalExtent } from './measureArrangement';
 import { routeEdge } from './routeEdge';
@@ -11,21 +12,6 @@ const MAX_DAGRE_NODE_COUNT = 150;
 const MAX_DAGRE_SEGMENT_COUNT = 600;
 /** Dagre does not wrap a layer. */
 const MAX_DAGRE_COLUMN_COUNT = 30;
-
-/** Puts each step one layer below its deepest predecessor, and counts the layers that edges span. */
-function assignLayers(steps: readonly GraphNode[]) {
-  const layers: GraphNode[][] = [];
-  const depthsById = new Map<string, number>();
-  let segmentCount = 0;
-  for (const step of sortTopologically(steps)) {
-    const predecessorDepths = step.predecessorIds.map((id) => depthsById.get(id) ?? 0);
-    const depth = Math.max(-1, ...predecessorDepths) + 1;
-    depthsById.set(step.id, depth);
-    (layers[depth] ??= []).push(step);
-    for (const predecessorDepth of predecessorDepths) segmentCount += depth - predecessorDepth;
-  }
-  return { layers, segmentCount };
-}
 
 function createLayout(arrangement: Arrangement, nodeWidth: number, rowGap: number): FlowLayout {
   const { left, width } = getHorizontalExtent(arrangement, nodeWidth);

@@ -10,6 +10,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, SPACE } from './theme';
 import { useToastAnchor } from './toast/toastAnchor';
+import { BriefTouchShield } from './TouchShield';
 
 /** Leaves room under the focused field for its error or its own button. */
 const FOCUSED_FIELD_CLEARANCE = 72;
@@ -36,7 +37,8 @@ export function Screen({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
-  useToastAnchor(useIsFocused() ? footerHeight : null);
+  const isFocused = useIsFocused();
+  useToastAnchor(isFocused ? footerHeight : null);
 
   const footerView = (
     <View
@@ -47,6 +49,8 @@ export function Screen({
       ]}
     >
       {footer}
+      {/* Every screen's main button is in the same spot, where a double tap would press the next. */}
+      {isFocused && <BriefTouchShield />}
     </View>
   );
   const screenStyle = [styles.screen, { paddingLeft: insets.left, paddingRight: insets.right }];

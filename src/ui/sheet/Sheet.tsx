@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
 import { SPACE } from '../theme';
+import { useAnnouncement } from '../useAnnouncement';
 import { SheetFrame } from './SheetFrame';
 
 interface SheetProps {
@@ -24,6 +25,7 @@ interface SheetProps {
 
 /** A bottom sheet, shown for as long as it is mounted. */
 export function Sheet({ title, message, children, onClose, isFullHeight }: SheetProps) {
+  useAnnouncement(title);
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
   const paddingBottom = Math.max(insets.bottom, keyboardHeight) + SPACE.md;

@@ -1,11 +1,12 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { View } from 'react-native';
 import { FadeInView } from '../FadeInView';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
-import { createThemedStyles, DOUBLE_TAP_MS, MIN_TOUCH_SIZE, RADIUS, SHADOW, SPACE } from '../theme';
+import { createThemedStyles, MIN_TOUCH_SIZE, RADIUS, SHADOW, SPACE } from '../theme';
 import { Touchable } from '../Touchable';
+import { BriefTouchShield } from '../TouchShield';
 import { useAnnouncement } from '../useAnnouncement';
 import type { Toast } from './useToast';
 
@@ -23,13 +24,6 @@ export function ToastView({
   const { message, tone, leading, action } = toast;
   useAnnouncement(message);
 
-  // The toast can appear under the finger, where the second tap of a double tap would press Undo.
-  const [acceptsTaps, setAcceptsTaps] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setAcceptsTaps(true), DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
-  }, []);
-
   useEffect(() => {
     const durationMs =
       toast.action || toast.tone === 'error' ? LONG_DURATION_MS : SHORT_DURATION_MS;
@@ -43,7 +37,7 @@ export function ToastView({
 
   return (
     <FadeInView>
-      <View style={[styles.toast, { pointerEvents: acceptsTaps ? 'auto' : 'box-only' }]}>
+      <View style={styles.toast}>
         {/* A toast can cover a row, so a tap on its text dismisses it. */}
         <Touchable
           accessibilityHint="Dismisses this message"
@@ -71,6 +65,8 @@ export function ToastView({
             </Text>
           </Touchable>
         )}
+        {/* The toast can appear under the finger, where a double tap would press Undo. */}
+        <BriefTouchShield />
       </View>
     </FadeInView>
   );

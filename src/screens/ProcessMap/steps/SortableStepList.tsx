@@ -56,12 +56,15 @@ export function SortableStepList({
                 onOpenStep={onOpenStep}
                 handle={
                   <Sortable.Handle>
-                    <IconButton
-                      icon={GripVertical}
-                      label={`Move ${item.step.title}`}
-                      color="outline"
-                      onPress={() => onOpenMoveMenu(item.step.id)}
-                    />
+                    {/* On a phone, the drag cancels the button's press as soon as the finger moves. */}
+                    <Sortable.Touchable onTap={() => onOpenMoveMenu(item.step.id)}>
+                      <IconButton
+                        icon={GripVertical}
+                        label={`Move ${item.step.title}`}
+                        color="outline"
+                        onPress={() => onOpenMoveMenu(item.step.id)}
+                      />
+                    </Sortable.Touchable>
                   </Sortable.Handle>
                 }
               />

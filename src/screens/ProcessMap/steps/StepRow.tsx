@@ -23,7 +23,7 @@ export function StepRow({ project, scheduledStep, onOpenStep, handle }: StepRowP
   return (
     <View style={styles.row}>
       <Touchable onPress={() => onOpenStep(step.id)} style={styles.content}>
-        <View role="img" aria-label={STATUS_LABELS[status]}>
+        <View role="img" aria-label={STATUS_LABELS[status]} collapsable={false}>
           <StatusIcon status={status} isLate={isLate} />
         </View>
         <View style={styles.texts}>

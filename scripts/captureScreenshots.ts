@@ -1,4 +1,5 @@
 import { mkdirSync, readdirSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 import type { Browser } from 'playwright-core';
@@ -12,6 +13,7 @@ const USAGE =
   'Usage: npm run screenshots -- DIRECTORY [--only REGEX] [--variant standard|narrow|large-text|keyboard]...';
 const STATES_DIRECTORY = path.join(__dirname, 'screenshots', 'states');
 const ANIMATION_TIMEOUT_MS = 700;
+const MAX_PAGE_COUNT = 4;
 
 /** The browser has no on-screen keyboard, so `keyboard` shows the height that one leaves. */
 const VARIANTS: Record<string, { width: number; height: number; textScale: number }> = {
@@ -77,14 +79,21 @@ async function captureScreenshots() {
 
   const preview = await startPreview('development');
   const browser = await launchChromium();
-  try {
-    for (const state of states) {
-      for (const variantName of values.variant) {
-        const problems = await captureState(browser, preview.url, state, variantName, directory);
-        console.log([`${state.name} (${variantName})`, ...problems].join('\n  ✗ '));
-        if (problems.length > 0) process.exitCode = 1;
-      }
+  const jobs = states.flatMap((state) =>
+    values.variant.map((variantName) => ({ state, variantName })),
+  );
+  async function runJobs() {
+    for (let job = jobs.shift(); job; job = jobs.shift()) {
+      const { state, variantName } = job;
+      const problems = await captureState(browser, preview.url, state, variantName, directory);
+      console.log([`${state.name} (${variantName})`, ...problems].join('\n  ✗ '));
+      if (problems.length > 0) process.exitCode = 1;
     }
+  }
+  try {
+    await Promise.all(
+      Array.from({ length: Math.min(availableParallelism(), MAX_PAGE_COUNT) }, runJobs),
+    );
   } finally {
     preview.stop();
     await browser.close();

@@ -119,7 +119,7 @@ describe('a new step', () => {
     await tapControl('Jun');
 
     await tapControl('Wait');
-    await tapControl('48h');
+    await tapControl('2 days');
     await tapControl('Save');
 
     expect(readProject().steps.at(-1)).toMatchObject({

@@ -1,11 +1,8 @@
-import type { PhonePage } from '../../browser/phonePage';
+import { createScroller } from '../createScroller';
 import type { ScreenState } from '../screenState';
 
 const EPISODE = 'Episode 14';
 const LONG_NAME = /^신제품/;
-
-const scrollToText = (text: string) => (phone: PhonePage) =>
-  phone.page.getByText(text).last().scrollIntoViewIfNeeded();
 
 export const STATES: ScreenState[] = [
   { name: 'projects-first-use', scenario: 'empty' },
@@ -48,7 +45,7 @@ export const STATES: ScreenState[] = [
     name: 'step-done',
     scenario: 'complete',
     taps: ['Episode 13', 'Done', 'Rough cut'],
-    prepare: scrollToText('Post'),
+    prepare: createScroller('Post'),
   },
   { name: 'step-wait', scenario: 'past-due', taps: ['Kitchen refit', 'Units on order'] },
   { name: 'step-long-text', scenario: 'long-text', taps: [LONG_NAME, /^Rough cut/] },
@@ -76,7 +73,7 @@ export const STATES: ScreenState[] = [
   {
     name: 'step-forgotten-finish',
     scenario: 'typical',
-    taps: [EPISODE, 'Finish Rough cut', 'Forgot to tap Finish?', /^It took the planned/],
+    taps: [EPISODE, 'Finish Rough cut', 'Forgot to tap Finish?'],
   },
   {
     name: 'step-correct-times',
@@ -91,7 +88,7 @@ export const STATES: ScreenState[] = [
       await phone.typeText('Add a comment', 'Take 3 has the cleanest sound.');
       await phone.tapControl('Post');
       await phone.typeText('Add a comment', 'The intro still needs music');
-      await scrollToText('Post')(phone);
+      await createScroller('Post')(phone);
     },
   },
 ];

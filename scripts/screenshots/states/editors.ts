@@ -1,4 +1,5 @@
 import type { PhonePage } from '../../browser/phonePage';
+import { createScroller } from '../createScroller';
 import type { ScreenState } from '../screenState';
 
 const LONG_NAME = /^신제품 출시 영상/;
@@ -6,11 +7,6 @@ const EDIT_PROJECT_TAPS = ['More', 'Edit project'];
 const NEW_STEP_TAPS = ['Episode 14', 'Map', 'Add step'];
 const MEMBERS_TAPS = ['Episode 14', 'Members'];
 const RUN_AGAIN_TAPS = [/^Episode/, 'Run again'];
-
-function createScroller(text: string) {
-  return ({ page }: PhonePage) =>
-    page.getByText(text, { exact: true }).evaluate((element) => element.scrollIntoView());
-}
 
 async function submitInvalidStep(phone: PhonePage) {
   await phone.typeText('Estimate', 'a while');

@@ -1,13 +1,5 @@
-import type { PhonePage } from '../../browser/phonePage';
+import { createScroller } from '../createScroller';
 import type { ScreenState } from '../screenState';
-
-function scrollToText(text: string | RegExp) {
-  return ({ page }: PhonePage) =>
-    page
-      .getByText(text)
-      .first()
-      .evaluate((element) => element.scrollIntoView({ block: 'center' }));
-}
 
 export const STATES: ScreenState[] = [
   { name: 'history-empty', scenario: 'not-started', taps: ['History'] },
@@ -38,7 +30,7 @@ export const STATES: ScreenState[] = [
     name: 'history-insights-waiting',
     scenario: 'typical',
     taps: ['History', 'Insights'],
-    prepare: scrollToText('Waiting between steps'),
+    prepare: createScroller('Waiting between steps'),
   },
   {
     name: 'history-insights-first-run',

@@ -1,3 +1,4 @@
+import { createScroller } from '../createScroller';
 import type { ScreenState } from '../screenState';
 
 function createSettingsState(name: string, scenario: string, heading: string): ScreenState {
@@ -5,8 +6,7 @@ function createSettingsState(name: string, scenario: string, heading: string): S
     name: `settings-${name}`,
     scenario,
     taps: ['Settings'],
-    prepare: ({ page }) =>
-      page.getByRole('heading', { name: heading }).evaluate((element) => element.scrollIntoView()),
+    prepare: createScroller(heading),
   };
 }
 

@@ -6,6 +6,7 @@ import type { FileItem, Project } from '../../../src/domain/model/project';
 import { DAY_MS } from '../../../src/domain/time';
 import { serializeManifest } from '../../../src/persistence/backup/manifest';
 import type { PhonePage } from '../../browser/phonePage';
+import { createScroller } from '../createScroller';
 import type { ScreenState } from '../screenState';
 
 const RESTORE_TAPS = ['Settings', 'Restore'];
@@ -66,16 +67,22 @@ function createRestoreState(
   return { name: `restore-${name}`, scenario, taps: RESTORE_TAPS, prepare };
 }
 
-function scrollToDataSection({ page }: PhonePage) {
-  return page.getByText('Your data').evaluate((heading) => heading.scrollIntoView());
-}
-
 const MIXED_ARCHIVE = createArchive(MIXED_PROJECTS);
 const RESTORE_BUTTON = /^Restore \d/;
 
 export const STATES: ScreenState[] = [
-  { name: 'data-typical', scenario: 'files', taps: ['Settings'], prepare: scrollToDataSection },
-  { name: 'data-empty', scenario: 'empty', taps: ['Settings'], prepare: scrollToDataSection },
+  {
+    name: 'data-typical',
+    scenario: 'files',
+    taps: ['Settings'],
+    prepare: createScroller('Your data'),
+  },
+  {
+    name: 'data-empty',
+    scenario: 'empty',
+    taps: ['Settings'],
+    prepare: createScroller('Your data'),
+  },
   { name: 'data-delete-all', scenario: 'files', taps: ['Settings', 'Delete all data'] },
   {
     name: 'data-backing-up',

@@ -1,3 +1,4 @@
+import Check from 'lucide-react-native/icons/check';
 import { useState } from 'react';
 import { DateTimeRow } from '../DateTimeRow';
 import { useProjectUpdate, useUndoToast } from '../hooks/useProjectUpdate';
@@ -14,7 +15,6 @@ import {
 import { Button } from '../../ui/Button';
 import { ButtonRow } from '../../ui/ButtonRow';
 import { RowGroup } from '../../ui/Card';
-import { Chip, ChipGroup } from '../../ui/Chip';
 import { Field } from '../../ui/Field';
 import { Sheet } from '../../ui/sheet/Sheet';
 import { useSheetLock } from '../../ui/sheet/SheetFrame';
@@ -55,11 +55,11 @@ function TimesForm({ project, step, onClose }: CorrectTimesProps) {
     setErrors({});
   }
 
-  function saveTimes() {
-    const validTimes = validateStepTimes(project, step, times, clock.getNow());
+  function saveTimes(newTimes: StepTimes) {
+    const validTimes = validateStepTimes(project, step, newTimes, clock.getNow());
     if (!validTimes.ok) return setErrors(validTimes.error);
     const change = applyUpdate((current, context) =>
-      correctStepTimes(current, step.id, times, context),
+      correctStepTimes(current, step.id, newTimes, context),
     );
     if (change) showUndoToast(change, { message: 'Times corrected' });
     onClose();
@@ -88,17 +88,17 @@ function TimesForm({ project, step, onClose }: CorrectTimesProps) {
         </Field>
       )}
       {isOverrun && (
-        <ChipGroup>
-          <Chip
-            label={`It took the planned ${formatDuration(step.estHours)}`}
-            isSelected={times.finishedAt === deadline}
-            onPress={() => changeTimes({ finishedAt: deadline })}
-          />
-        </ChipGroup>
+        <Button
+          label={`It took the planned ${formatDuration(step.estHours)}`}
+          icon={Check}
+          variant="plain"
+          size="small"
+          onPress={() => saveTimes({ ...times, finishedAt: deadline })}
+        />
       )}
       <ButtonRow>
         <Button label="Cancel" variant="secondary" onPress={onClose} />
-        <Button label="Save" onPress={saveTimes} />
+        <Button label="Save" onPress={() => saveTimes(times)} />
       </ButtonRow>
     </>
   );

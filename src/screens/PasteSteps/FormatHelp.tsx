@@ -14,7 +14,7 @@ const FORMATS = [
   {
     title: 'A table',
     description:
-      'Copy cells from a spreadsheet, with their header, or use commas. Only “title” is required.',
+      'Copy cells from a spreadsheet, with their header, or use commas. Only “title” is required. A “type” of “wait” makes a wait.',
     exampleLabel: 'Try it with a table',
     example:
       'title, assignee, hours, after\nScript, Mina, 3,\nShoot, Theo, 4, Script\nMusic, Sora, 90m, Script\nEdit, Jun, 2, Shoot; Music',

@@ -37,6 +37,7 @@ describe('references', () => {
       ['A'],
     ],
     ['a title in another case', [{ title: 'Write' }], ' WRITE ', ['Write']],
+    ['a title with another apostrophe', [{ title: 'Jun’s cut' }], "Jun's cut", ['Jun’s cut']],
     ['a title before a row number', [{ title: 'A' }, { title: '1' }], '1', ['1']],
     ['row numbers', [{ title: 'A' }, { title: 'B' }], '1, 2', ['A', 'B']],
     [

@@ -10,9 +10,11 @@ type ReferenceIndex = Map<string, string[]>;
 /** Semicolons come first, so that a title with a comma can be one of several references. */
 const SEPARATORS = [/[;\n]/, /,/];
 
-/** A spreadsheet may save the number 4 as `4.0` in one column and as `4` in another. */
+/** A spreadsheet may save 4 as `4.0`, or curl an apostrophe, in one column and not in another. */
 function getReferenceKey(text: string): string {
-  return getNameKey(text).replace(/^(\d+)\.0+$/, '$1');
+  return getNameKey(text)
+    .replace(/^(\d+)\.0+$/, '$1')
+    .replace(/[‘’]/g, "'");
 }
 
 function createIndex(entries: [name: string | undefined, stepId: string | undefined][]) {

@@ -132,6 +132,7 @@ describe('errors', () => {
   test.each([
     ['an unreadable estimate', 'Plan\ntitle,hours\n\nWrite,soon', /^Row 4, “Write”.*“soon”/],
     ['a column of days', 'title,Duration (days)\nWrite,2', /“Duration \(days\)” is not in hours/],
+    ['grouped minutes', 'title\tTime (min)\nDry\t1,440', /thousands separator/],
     ['an unquoted decimal comma', 'title,hours,after\nA,2,\nB,1,5,', /^Row 3 has 4 cells/],
     ['an unclosed quotation mark', 'title,hours\nA,1\n"B,2\nC,3', /^Row 3 has a quotation mark/],
     ['two columns for one field', 'Task,Name\nWrite,Mina', /“Task” and “Name”/],

@@ -13,6 +13,7 @@ export interface TableRow {
 /** What people and exports write for "no value". */
 const PLACEHOLDER = /^(?:[-–—?]*|#?n\/a|none|null|tbd|unassigned)$/i;
 const BARE_NUMBER = /^[\d.,]+$/;
+const GROUPED_NUMBER = /^[1-9]\d?[.,]\d{3}$/;
 
 /** A bare number takes its unit from the header, as in "Duration (min)". */
 function parseHoursCell(
@@ -24,7 +25,11 @@ function parseHoursCell(
   if (/\b(?:d|days?|weeks?)\b/i.test(header)) {
     return createFailure(`The column ${quoteText(header)} is not in hours. Convert it to hours.`);
   }
-  return parseDuration(/\b(?:m|mins?|minutes)\b/i.test(header) ? `${cell}m` : cell);
+  if (!/\b(?:m|mins?|minutes)\b/i.test(header)) return parseDuration(cell);
+  // "1,440" minutes may be a day or a minute and a half, depending on the spreadsheet's locale.
+  return GROUPED_NUMBER.test(cell)
+    ? createFailure('Write whole minutes without a thousands separator.')
+    : parseDuration(`${cell}m`);
 }
 
 export function parseTableRow(

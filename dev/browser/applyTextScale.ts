@@ -3,7 +3,7 @@ interface Fiber {
   memoizedProps: { maxFontSizeMultiplier?: number } | null;
 }
 
-const TEXT_SELECTOR = '#app :is([dir="auto"], input, textarea):not([data-scaled])';
+const TEXT_SELECTOR = '#app :is([dir="auto"], span, input, textarea):not([data-scaled])';
 const MAX_FIBER_DEPTH = 8;
 
 /** react-native-web drops `maxFontSizeMultiplier`, so it is read from the rendering component. */

@@ -75,6 +75,8 @@ export function Screen({
         ref={scrollRef}
         bottomOffset={footerHeight - insets.bottom + FOCUSED_FIELD_CLEARANCE}
         keyboardShouldPersistTaps="handled"
+        // Lets a hardware keyboard scroll content that has no control of its own.
+        tabIndex={0}
         style={styles.content}
         contentContainerStyle={[SCREEN_STYLES.scrollContent, styles.grown, contentStyle]}
       >

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { MemberAvatar } from '../../components/MemberAvatar';
 import { StatusIcon } from '../../components/StatusIcon';
@@ -7,6 +7,8 @@ import { createThemedStyles, RADIUS, SPACE, useTheme } from '../../ui/theme';
 
 const WIDTH = 264;
 const HEIGHT = 176;
+/** On a shorter screen the illustration would push the message out of view. */
+const MIN_WINDOW_HEIGHT = 640;
 const CARD_OFFSET = { x: 44, y: 64 };
 const CARDS = [
   { status: 'done', member: { name: 'M', color: MEMBER_COLORS[0] } },
@@ -18,6 +20,7 @@ const CARDS = [
 export function HandoffIllustration() {
   const styles = useStyles();
   const { colors } = useTheme();
+  if (useWindowDimensions().height < MIN_WINDOW_HEIGHT) return null;
   return (
     <View aria-hidden style={styles.canvas}>
       <Svg width={WIDTH} height={HEIGHT}>

@@ -61,7 +61,7 @@ async function captureState(
     await phone.page.screenshot({ path: `${fileStem}.failed.png` });
   }
   await phone.page.close();
-  return [...problems, ...new Set(phone.consoleProblems)];
+  return state.expectsConsoleErrors ? problems : [...problems, ...new Set(phone.consoleProblems)];
 }
 
 async function captureScreenshots() {

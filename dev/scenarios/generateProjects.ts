@@ -112,8 +112,9 @@ function generateProject({ index, stepCount, doneCount, lastFinishAt }: ProjectO
 interface WorkspaceOptions {
   projectCount: number;
   archivedCount: number;
-  /** The size of the first project, "Big build". Every other one has 30 steps. */
+  /** The size of the first project, "Big build". Every other active one has 30 steps. */
   firstStepCount: number;
+  archivedStepCount?: number;
   now: Instant;
 }
 
@@ -122,11 +123,13 @@ export function generateProjects({
   projectCount,
   archivedCount,
   firstStepCount,
+  archivedStepCount = 30,
   now,
 }: WorkspaceOptions): Project[] {
   return Array.from({ length: projectCount }, (_, index) => {
     const isArchived = index >= projectCount - archivedCount;
-    const stepCount = index === 0 ? firstStepCount : 30;
+    const activeStepCount = index === 0 ? firstStepCount : 30;
+    const stepCount = isArchived ? archivedStepCount : activeStepCount;
     const project = generateProject({
       index,
       stepCount,

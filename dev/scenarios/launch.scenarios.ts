@@ -25,10 +25,16 @@ export const SCENARIOS: ScenarioFactories = {
   },
   'long-text': () => ({ projects: [fillWithLongText(createWeeklyVideoRuns(now).currentRun)] }),
   usual: () => ({
-    projects: generateProjects({ projectCount: 50, archivedCount: 45, firstStepCount: 30, now }),
+    projects: generateProjects({ projectCount: 50, archivedCount: 40, firstStepCount: 30, now }),
   }),
   large: () => ({
-    projects: generateProjects({ projectCount: 500, archivedCount: 480, firstStepCount: 300, now }),
+    projects: generateProjects({
+      projectCount: 500,
+      archivedCount: 400,
+      archivedStepCount: 35,
+      firstStepCount: 300,
+      now,
+    }),
   }),
   'no-steps': () => ({
     projects: [{ ...createSampleProject(WEEKLY_VIDEO, now), steps: [], members: [] }],
@@ -40,6 +46,14 @@ export const SCENARIOS: ScenarioFactories = {
   },
   'past-due': () => ({
     projects: [{ ...createKitchenRefit(), dueAt: now + 3 * DAY_MS + (2 + 2 / 3) * HOUR_MS }],
+  }),
+  'render-error': () => ({
+    projects: [],
+    setUp({ components }) {
+      components.DateTimeInput = () => {
+        throw new Error('The render-error scenario fails in the project editor.');
+      };
+    },
   }),
   'all-archived': () => ({ projects: createWeeklyVideoRuns(now).pastRuns }),
 };

@@ -7,6 +7,7 @@ export interface ScreenState {
   scenario: string;
   /** Accessible names of the controls to tap, in order, after launch. */
   taps?: readonly (string | RegExp)[];
+  expectsConsoleErrors?: boolean;
   /** Runs after the taps. */
   prepare?: (phone: PhonePage) => Promise<unknown>;
 }

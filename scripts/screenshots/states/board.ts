@@ -13,6 +13,7 @@ export const STATES: ScreenState[] = [
   { name: 'projects-past-due', scenario: 'past-due' },
   { name: 'projects-all-archived', scenario: 'all-archived' },
   { name: 'projects-archived', scenario: 'typical', taps: ['Archived'] },
+  { name: 'recovery', scenario: 'render-error', taps: ['Create'], expectsConsoleErrors: true },
   { name: 'my-steps-first-use', scenario: 'typical', taps: ['My steps'] },
   { name: 'my-steps-typical', scenario: 'typical', taps: ['My steps', 'Theo'] },
   { name: 'my-steps-empty', scenario: 'complete', taps: ['My steps', 'Theo'] },

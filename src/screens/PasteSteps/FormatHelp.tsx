@@ -65,5 +65,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: RADIUS.control,
     backgroundColor: colors.background,
   },
-  exampleText: { flexGrow: 1, flexShrink: 1, padding: SPACE.md, paddingRight: 0 },
+  exampleText: { flexGrow: 1, maxWidth: '100%', padding: SPACE.md, paddingRight: 0 },
 }));

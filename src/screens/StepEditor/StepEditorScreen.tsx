@@ -19,7 +19,7 @@ export const StepEditorScreen = withProject<ScreenProps<'StepEditor'>>(function 
 
   function renderRefusal(title: string, message?: string) {
     return (
-      <Screen isScrollable footer={<Button label="Go back" onPress={navigation.goBack} />}>
+      <Screen isScrollable footer={<Button label="Close" onPress={navigation.goBack} />}>
         <EmptyState icon={ListX} title={title} message={message} />
       </Screen>
     );

@@ -158,7 +158,7 @@ const styles = StyleSheet.create({
     gap: SPACE.sm,
     maxWidth: '100%',
     minHeight: MIN_TOUCH_SIZE,
-    paddingVertical: SPACE.xs,
+    paddingVertical: 10,
   },
   avatarText: { flexShrink: 1 },
   link: { maxWidth: '100%' },

@@ -34,7 +34,7 @@ function describeWork(
   };
 }
 
-function describeNextTurn(
+function describeUnstartedStep(
   project: Project,
   entry: ScheduledStep,
   { now }: Schedule,
@@ -65,13 +65,16 @@ export function getProjectActivity(
 
   const readyStep = schedule.steps.find(({ status }) => status === 'ready');
   if (readyStep)
-    return { status: 'ready', ...describeNextTurn(project, readyStep, schedule, formatter) };
+    return { status: 'ready', ...describeUnstartedStep(project, readyStep, schedule, formatter) };
   if (runningSteps[0])
     return { status: 'in_progress', members: [], text: `Waiting: ${runningSteps[0].step.title}` };
 
   const waitingStep = schedule.steps.find(({ status }) => status === 'waiting');
   if (waitingStep)
-    return { status: 'waiting', ...describeNextTurn(project, waitingStep, schedule, formatter) };
+    return {
+      status: 'waiting',
+      ...describeUnstartedStep(project, waitingStep, schedule, formatter),
+    };
   return {
     status: schedule.isComplete ? 'done' : 'waiting',
     members: [],

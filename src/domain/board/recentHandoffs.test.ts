@@ -21,9 +21,9 @@ test.each([
   ['10:14', true],
   ['10:15', false],
 ])('at %s, a hand-off made at 10:00 counts as recent: %s', (time, expected) => {
-  const handedProject = runSteps(project, 'a 09:00-10:00', 'b 09:00-10:00');
+  const updatedProject = runSteps(project, 'a 09:00-10:00', 'b 09:00-10:00');
 
-  expect(isRecentHandoff(getScheduledStep(handedProject, 'c', time), getMondayTime(time))).toBe(
+  expect(isRecentHandoff(getScheduledStep(updatedProject, 'c', time), getMondayTime(time))).toBe(
     expected,
   );
 });

@@ -47,11 +47,11 @@ test('a long section of the status is cut, with the number left out', () => {
 });
 
 test('a hand-off message addresses the assignee and carries the notes', () => {
-  const handedProject = runSteps(project, 'a 09:00-10:00');
-  const schedule = getSchedule(handedProject, getMondayTime('10:00'));
+  const updatedProject = runSteps(project, 'a 09:00-10:00');
+  const schedule = getSchedule(updatedProject, getMondayTime('10:00'));
 
   expect(
-    createHandoffMessage(handedProject, schedule, schedule.stepsById.get('b'), formatter).split(
+    createHandoffMessage(updatedProject, schedule, schedule.stepsById.get('b'), formatter).split(
       '\n',
     ),
   ).toEqual([

@@ -7,7 +7,10 @@ const formatter = createTimeFormatter({ languageTag: 'en-GB', uses24HourClock: t
 test.each([
   ['Likely 15:35 – 17:10', getMondayTime('15:31'), getMondayTime('17:08')],
   ['Likely today, 15:35', getMondayTime('15:31'), getMondayTime('15:34')],
-  ['Likely Tomorrow – Fri 15 Jan', getJanuaryTime(12, '10:00'), getJanuaryTime(15, '10:00')],
+  ['Likely tomorrow, 09:00 – 11:00', getJanuaryTime(12, '09:00'), getJanuaryTime(12, '11:00')],
+  ['Likely Mon 22:00 – Tue 04:15', getMondayTime('22:00'), getJanuaryTime(12, '04:15')],
+  ['Likely Sun 17 Jan – Mon 18 Jan', getJanuaryTime(17, '22:00'), getJanuaryTime(18, '04:15')],
+  ['Likely tomorrow – Fri 15 Jan', getJanuaryTime(12, '10:00'), getJanuaryTime(15, '10:00')],
 ])('formats an interval as "%s"', (expected, start, end) => {
   expect(formatForecastInterval({ start, end }, MONDAY_0900, formatter)).toBe(expected);
 });

@@ -1,3 +1,4 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import type { TimeFormatter } from '../format/timeFormatter';
 import { DAY_MS, MINUTE_MS, type Instant } from '../time';
 import type { Forecast } from './forecastFinish';
@@ -10,17 +11,33 @@ export function roundForecastInstant(instant: Instant): Instant {
   return Math.ceil(instant / DISPLAY_PRECISION_MS) * DISPLAY_PRECISION_MS;
 }
 
-/** "Likely 15:35 – 17:10". A range of several days leaves out the times. */
+function formatInterval(start: Instant, end: Instant, now: Instant, formatter: TimeFormatter) {
+  const { formatTime, formatInlineDay, formatInlineDateTime, formatWithOptions } = formatter;
+  if (start === end) return formatInlineDateTime(start, now);
+
+  const daysUntilEnd = differenceInCalendarDays(end, now);
+  if (differenceInCalendarDays(end, start) === 0) {
+    const startText = daysUntilEnd === 0 ? formatTime(start) : formatInlineDateTime(start, now);
+    return `${startText} – ${formatTime(end)}`;
+  }
+  // From a week ahead, a weekday alone is ambiguous.
+  if (end - start < MIN_DAY_RANGE_MS && daysUntilEnd < 7) {
+    return [start, end]
+      .map(
+        (instant) => `${formatWithOptions(instant, { weekday: 'short' })} ${formatTime(instant)}`,
+      )
+      .join(' – ');
+  }
+  return `${formatInlineDay(start, now)} – ${formatInlineDay(end, now)}`;
+}
+
+/** "Likely 15:35 – 17:10". A long or distant range over several days leaves out the times. */
 export function formatForecastInterval(
-  interval: Forecast['forecastInterval'],
+  { start, end }: Forecast['forecastInterval'],
   now: Instant,
   formatter: TimeFormatter,
 ): string {
-  const start = roundForecastInstant(interval.start);
-  const end = roundForecastInstant(interval.end);
-  if (start === end) return `Likely ${formatter.formatInlineDateTime(start, now)}`;
-  if (end - start < MIN_DAY_RANGE_MS) return `Likely ${formatter.formatRange(start, end, now)}`;
-  return `Likely ${formatter.formatDay(start, now)} – ${formatter.formatDay(end, now)}`;
+  return `Likely ${formatInterval(roundForecastInstant(start), roundForecastInstant(end), now, formatter)}`;
 }
 
 /** In steps of 5%, and never as a certainty. */

@@ -61,10 +61,14 @@ export function createTimeFormatter({ languageTag, uses24HourClock }: LocalePref
     return `${formatDay(instant, now)}, ${formatTime(instant)}`;
   }
 
+  /** "today" or "Wed 10 Feb", for use inside a sentence. */
+  function formatInlineDay(instant: Instant, now: Instant): string {
+    return getRelativeDayName(instant, now)?.toLowerCase() ?? formatDate(instant, now);
+  }
+
   /** "today, 15:50", for use inside a sentence. */
   function formatInlineDateTime(instant: Instant, now: Instant): string {
-    const day = getRelativeDayName(instant, now)?.toLowerCase() ?? formatDate(instant, now);
-    return `${day}, ${formatTime(instant)}`;
+    return `${formatInlineDay(instant, now)}, ${formatTime(instant)}`;
   }
 
   /** "11:55 – 13:55" for today; otherwise each day is named once. */
@@ -79,8 +83,8 @@ export function createTimeFormatter({ languageTag, uses24HourClock }: LocalePref
     formatWithOptions,
     formatTime,
     formatDate,
-    formatDay,
     formatDateTime,
+    formatInlineDay,
     formatInlineDateTime,
     formatRange,
   };

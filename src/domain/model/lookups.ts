@@ -5,6 +5,13 @@ const indexSteps = memoizeByIdentity(
   (steps: readonly Step[]) => new Map(steps.map((step) => [step.id, step])),
 );
 
+const indexCurrentRecords = memoizeByIdentity(
+  (records: readonly RunRecord[]) =>
+    new Map(
+      records.filter(({ rework }) => rework === null).map((record) => [record.stepId, record]),
+    ),
+);
+
 export function findStep(project: Project, stepId: string): Step | undefined {
   return indexSteps(project.steps).get(stepId);
 }
@@ -20,7 +27,7 @@ export function findMember(project: Project, memberId: string | null): Member | 
 
 /** The record of the step's latest attempt, unless a rework request superseded it. */
 export function findCurrentRecord(project: Project, stepId: string): RunRecord | undefined {
-  return project.runRecords.find((record) => record.stepId === stepId && record.rework === null);
+  return indexCurrentRecords(project.runRecords).get(stepId);
 }
 
 /** Compares whole minutes, as displayed, so that "1h of 1h" is never late. */

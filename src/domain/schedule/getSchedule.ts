@@ -1,5 +1,6 @@
 import { getWorkingHoursBetween } from '../calendar/workingTime';
-import type { Project, WorkCalendar } from '../model/project';
+import { findCurrentRecord } from '../model/lookups';
+import type { Project } from '../model/project';
 import type { Instant } from '../time';
 import { getLatestEnd, runForwardPass } from './forwardPass';
 import { getStartDeadlines } from './lateness';
@@ -8,15 +9,17 @@ import { createPlanNodes, hasActualTime, type PlanNode } from './planNode';
 import { getEstimateDeadline, getRunningHours, getSpentHours } from './spentHours';
 import type { Schedule, ScheduledStep } from './types';
 
-function getNodeSpentHours(calendar: WorkCalendar | null, node: PlanNode, now: Instant): number {
+function getNodeSpentHours(project: Project, node: PlanNode, now: Instant): number {
   const { step, status, readyAt, end } = node;
   if (status === 'waiting' || status === 'ready') return 0;
   if (step.kind === 'delay') {
     return getWorkingHoursBetween(null, readyAt, status === 'done' ? end : now);
   }
-  return status === 'done'
-    ? getSpentHours(calendar, step, end)
-    : getRunningHours(calendar, step, now);
+  if (status === 'in_progress') return getRunningHours(project.calendar, step, now);
+  // The record keeps the hours as they were counted then, whatever the calendar is now.
+  return (
+    findCurrentRecord(project, step.id)?.actualHours ?? getSpentHours(project.calendar, step, end)
+  );
 }
 
 function createScheduledStep(
@@ -40,7 +43,7 @@ function createScheduledStep(
     expectedEnd: end,
     lateAt,
     isLate: lateAt !== null && now > lateAt,
-    spentHours: getNodeSpentHours(project.calendar, node, now),
+    spentHours: getNodeSpentHours(project, node, now),
   };
 }
 

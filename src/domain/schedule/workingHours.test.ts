@@ -1,4 +1,9 @@
-import { buildProject, buildSteps, getJanuaryTime } from '../../../test/support/builders';
+import {
+  buildProject,
+  buildRunRecord,
+  buildSteps,
+  getJanuaryTime,
+} from '../../../test/support/builders';
 import { buildCalendar } from '../../../test/support/calendars';
 import { getSchedule } from './getSchedule';
 
@@ -46,4 +51,15 @@ test('a ready step is late after one working day', () => {
   );
 
   expect(step).toMatchObject({ lateAt: getJanuaryTime(18, '15:00'), isLate: false });
+});
+
+test('a done step keeps its recorded hours when working hours are set later', () => {
+  const times = { startedAt: getJanuaryTime(11, '16:00'), finishedAt: getJanuaryTime(12, '10:00') };
+  const project = buildProject({
+    calendar: buildCalendar(),
+    steps: buildSteps('a:1', { a: times }),
+    runRecords: [buildRunRecord({ ...times, actualHours: 18 })],
+  });
+
+  expect(getSchedule(project, times.finishedAt).steps[0].spentHours).toBe(18);
 });

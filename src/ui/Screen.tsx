@@ -49,10 +49,10 @@ export function Screen({
       ]}
     >
       {footer}
-      {/* Every screen's main button is in the same spot, where a double tap would press the next. */}
-      {isFocused && <BriefTouchShield />}
     </View>
   );
+  // The second tap of a double tap would press whatever the next screen has in the same spot.
+  const shield = isFocused && <BriefTouchShield />;
   const screenStyle = [styles.screen, { paddingLeft: insets.left, paddingRight: insets.right }];
 
   // The keyboard covers the bottom inset, so both variants subtract it.
@@ -66,6 +66,7 @@ export function Screen({
       >
         <View style={[styles.content, contentStyle]}>{children}</View>
         {footerView}
+        {shield}
       </KeyboardAvoidingView>
     );
   }
@@ -83,6 +84,7 @@ export function Screen({
         {children}
       </KeyboardAwareScrollView>
       <KeyboardStickyView offset={{ opened: insets.bottom }}>{footerView}</KeyboardStickyView>
+      {shield}
     </View>
   );
 }

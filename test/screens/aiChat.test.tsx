@@ -185,7 +185,7 @@ describe('sending', () => {
     await sendMessage('#timeout');
 
     await goBack();
-    await tapControl('Discard');
+    await tapControl('Stop and leave');
 
     expect((await send.mock.results[0].value).error).toEqual({ kind: 'cancelled' });
   });

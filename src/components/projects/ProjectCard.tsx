@@ -3,7 +3,9 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { isPastDueDate } from '../../domain/board/planComparison';
 import { getProjectActivity } from '../../domain/board/projectActivity';
+import type { TimeFormatter } from '../../domain/format/timeFormatter';
 import type { Project } from '../../domain/model/project';
+import type { Schedule } from '../../domain/schedule/types';
 import { useAppSelector } from '../../store/hooks';
 import { selectProject } from '../../store/selectors';
 import { Badge } from '../../ui/Badge';
@@ -25,14 +27,17 @@ export const ProjectCard = memo(function ProjectCard({ projectId }: { projectId:
   return project ? <CardContent project={project} /> : null;
 });
 
+function describeFinish({ expectedFinish, isComplete, now }: Schedule, formatter: TimeFormatter) {
+  if (expectedFinish === null) return 'Expected finish: —';
+  return `${isComplete ? 'Finished' : 'Finishes'} ${formatter.formatInlineDateTime(expectedFinish, now)}`;
+}
+
 function CardContent({ project }: { project: Project }) {
   const navigation = useAppNavigation();
   const formatter = useTimeFormatter();
   const schedule = useSchedule(project);
-  const { now, expectedFinish, isComplete, progressPercent, lateCount } = schedule;
+  const { isComplete, progressPercent, lateCount } = schedule;
   const activity = getProjectActivity(project, schedule, formatter);
-  const finish =
-    expectedFinish === null ? '—' : formatter.formatInlineDateTime(expectedFinish, now);
   const missesDueDate = isPastDueDate(project, schedule) && !isComplete && !project.isArchived;
 
   return (
@@ -52,7 +57,7 @@ function CardContent({ project }: { project: Project }) {
               <LateBadge lateCount={lateCount} />
             </View>
             <Text variant="subhead" color="textSecondary">
-              {isComplete ? 'Finished' : 'Finishes'} {finish}
+              {describeFinish(schedule, formatter)}
             </Text>
             {missesDueDate && (
               <View style={styles.dueWarning}>

@@ -14,6 +14,13 @@ import { ChatThread } from './ChatThread';
 import { ExamplePrompts } from './ExamplePrompts';
 import { useChatComposer } from './useChatComposer';
 
+const STOP_QUESTION = {
+  title: 'Stop drafting?',
+  message: 'Leaving now cancels the request, and your message is not kept.',
+  confirmLabel: 'Stop and leave',
+  cancelLabel: 'Keep waiting',
+};
+
 const MISSING_KEY_TITLE = 'Add an API key in Settings to use AI';
 
 function AiChat({ project, navigation }: ProjectScreenProps<'AiChat'>) {
@@ -21,7 +28,7 @@ function AiChat({ project, navigation }: ProjectScreenProps<'AiChat'>) {
   const hasApiKey = useHasApiKey(aiProviderId);
   const composer = useChatComposer(project.id);
   const messageText = composer.text.trim();
-  useDiscardGuard(messageText !== '');
+  useDiscardGuard(messageText !== '', composer.isSending ? STOP_QUESTION : undefined);
 
   function openSettings() {
     composer.dismissError();

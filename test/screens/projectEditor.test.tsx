@@ -1,5 +1,4 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { loadProjects } from '../../src/persistence/loadDocuments';
 import { getAbsolutePath } from '../../src/services/fileSystem';
 import { buildFileItem } from '../support/buildFileItem';
 import {
@@ -11,7 +10,7 @@ import {
 } from '../support/builders';
 import { buildCalendar } from '../support/calendars';
 import { advanceTimers, renderApp } from '../support/renderApp';
-import { runSteps } from '../support/stepActions';
+import { readProject, readProjects } from '../support/storedProjects';
 import { goBack, openProject, pickDateTime, tapControl, typeText } from '../support/userActions';
 import { withTimeZone } from '../support/withTimeZone';
 
@@ -19,14 +18,6 @@ const PLAN = {
   members: [buildMember()],
   steps: buildSteps('a:2 b:1:a', { a: { assigneeId: 'mina' } }),
 };
-
-function readProjects({ storage }) {
-  return loadProjects(storage).projects;
-}
-
-function readProject(services, name) {
-  return readProjects(services).find((project) => project.name === name);
-}
 
 async function openNewProject(projects = []) {
   const app = await renderApp({ projects });
@@ -264,62 +255,5 @@ describe('deleting a project', () => {
 
     expect(readProjects(services)).toHaveLength(1);
     expect(services.fileSystem.listPaths()).toHaveLength(1);
-  });
-});
-
-describe('Run again', () => {
-  const finishedRun = runSteps(
-    buildProject({ ...PLAN, name: 'Episode 14' }),
-    'a 09:00-12:00',
-    'b 12:00-13:00',
-  );
-
-  async function openRunAgain() {
-    const app = await renderApp({ projects: [finishedRun], now: getMondayTime('14:00') });
-    await openProject('Episode 14');
-    await tapControl('Run again');
-    return app;
-  }
-
-  test('reaches the new run’s board in two taps', async () => {
-    const { services } = await openRunAgain();
-
-    await tapControl('Create run');
-
-    expect(screen.getByRole('button', { name: 'Start A' })).toBeOnTheScreen();
-    expect(readProject(services, 'Episode 15').startAt).toBe(getMondayTime('14:00'));
-  });
-
-  test('archives the finished run by default', async () => {
-    const { services } = await openRunAgain();
-
-    await tapControl('Create run');
-
-    expect(readProject(services, 'Episode 14').isArchived).toBe(true);
-  });
-
-  test('leaves the finished run in the list when archiving is declined', async () => {
-    const { services } = await openRunAgain();
-
-    await tapControl('Archive Episode 14');
-    await tapControl('Create run');
-
-    expect(readProject(services, 'Episode 14').isArchived).toBe(false);
-  });
-
-  test('shows how the usual durations change the finish', async () => {
-    await openRunAgain();
-
-    expect(screen.getByText('Today, 17:00')).toBeOnTheScreen();
-    expect(screen.getByText(/Finishes 1h later/)).toBeOnTheScreen();
-  });
-
-  test('adopts the usual durations', async () => {
-    await openRunAgain();
-
-    await tapControl('Use the usual durations');
-    await tapControl('Create run');
-
-    expect(screen.getByText('Today, 18:00')).toBeOnTheScreen();
   });
 });

@@ -71,3 +71,9 @@ body {
     transform: rotate(45deg);
   }
 }
+
+/* A covered screen keeps its size on a phone. At zero height, a virtualized list mounts every row. */
+#app [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

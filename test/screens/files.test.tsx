@@ -120,7 +120,7 @@ describe('refused permissions', () => {
   test('acceptance 10: with the camera denied, Take photo shows a notice with a settings link', async () => {
     const { permissions, mediaPicker } = await openCameraNotice();
 
-    await tapControl('Open phone settings');
+    await tapControl('Open system settings');
 
     expect(screen.getByText('Camera access is off')).toBeOnTheScreen();
     expect(permissions.getSettingsOpenCount()).toBe(1);

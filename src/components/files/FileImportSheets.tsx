@@ -57,7 +57,10 @@ function CameraDeniedSheet({ fileImport }: { fileImport: FileImport }) {
       onClose={closeSheet}
     >
       <View style={styles.buttons}>
-        <Button label="Open phone settings" onPress={() => void permissions.openSystemSettings()} />
+        <Button
+          label="Open system settings"
+          onPress={() => void permissions.openSystemSettings()}
+        />
         <Button
           label="Pick from library"
           variant="secondary"

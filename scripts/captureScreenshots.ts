@@ -8,20 +8,13 @@ import { openPhonePage } from './browser/phonePage';
 import { startPreview } from './browser/startPreview';
 import { findAccessibilityViolations } from './screenshots/pageChecks';
 import type { ScreenState } from './screenshots/screenState';
+import { getDefaultVariantNames, VARIANTS } from './screenshots/variants';
 
 const USAGE =
   'Usage: npm run screenshots -- DIRECTORY [--only REGEX] [--variant standard|narrow|large-text|keyboard]...';
 const STATES_DIRECTORY = path.join(__dirname, 'screenshots', 'states');
 const ANIMATION_TIMEOUT_MS = 700;
 const MAX_PAGE_COUNT = 4;
-
-/** The browser has no on-screen keyboard, so `keyboard` shows the height that one leaves. */
-const VARIANTS: Record<string, { width: number; height: number; textScale: number }> = {
-  standard: { width: 390, height: 844, textScale: 1 },
-  narrow: { width: 320, height: 568, textScale: 1 },
-  'large-text': { width: 390, height: 844, textScale: 2 },
-  keyboard: { width: 390, height: 508, textScale: 1 },
-};
 
 async function loadStates(): Promise<ScreenState[]> {
   const modules: { STATES: ScreenState[] }[] = await Promise.all(
@@ -69,7 +62,7 @@ async function captureScreenshots() {
     allowPositionals: true,
     options: {
       only: { type: 'string', default: '' },
-      variant: { type: 'string', multiple: true, default: ['standard'] },
+      variant: { type: 'string', multiple: true },
     },
   });
   if (!positionals[0]) throw new Error(USAGE);
@@ -80,7 +73,10 @@ async function captureScreenshots() {
   const preview = await startPreview('development');
   const browser = await launchChromium();
   const jobs = states.flatMap((state) =>
-    values.variant.map((variantName) => ({ state, variantName })),
+    (values.variant ?? getDefaultVariantNames(state.name)).map((variantName) => ({
+      state,
+      variantName,
+    })),
   );
   async function runJobs() {
     for (let job = jobs.shift(); job; job = jobs.shift()) {

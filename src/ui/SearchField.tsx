@@ -25,6 +25,18 @@ export function SearchField({ label, query, onChange }: SearchFieldProps) {
   );
 }
 
+/** The items whose text contains `query`, ignoring case. A blank query gives `items` itself. */
+export function filterByQuery<Item>(
+  items: readonly Item[],
+  query: string,
+  getText: (item: Item) => string,
+): readonly Item[] {
+  const searchText = query.trim().toLowerCase();
+  return searchText
+    ? items.filter((item) => getText(item).toLowerCase().includes(searchText))
+    : items;
+}
+
 export function NoMatches({ query }: { query: string }) {
   return (
     <Text color="textSecondary" isCentered style={styles.noMatches}>

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Project } from '../../domain/model/project';
 import { SCREEN_STYLES } from '../../ui/Screen';
-import { SearchField, NoMatches } from '../../ui/SearchField';
+import { filterByQuery, NoMatches, SearchField } from '../../ui/SearchField';
 import { SPACE } from '../../ui/theme';
 import { ProjectCard } from './ProjectCard';
 
@@ -19,10 +19,8 @@ interface ProjectCardListProps {
 export function ProjectCardList({ projects, header, footer }: ProjectCardListProps) {
   const [query, setQuery] = useState('');
   const isSearchable = projects.length > MAX_UNSEARCHED_PROJECT_COUNT;
-  const searchText = isSearchable ? query.trim().toLowerCase() : '';
-  const matches = searchText
-    ? projects.filter(({ name }) => name.toLowerCase().includes(searchText))
-    : projects;
+  const activeQuery = isSearchable ? query.trim() : '';
+  const matches = filterByQuery(projects, activeQuery, ({ name }) => name);
   return (
     <FlashList
       data={matches}
@@ -41,7 +39,7 @@ export function ProjectCardList({ projects, header, footer }: ProjectCardListPro
           )}
         </>
       }
-      ListEmptyComponent={searchText ? <NoMatches query={query} /> : null}
+      ListEmptyComponent={activeQuery ? <NoMatches query={query} /> : null}
       ListFooterComponent={footer}
     />
   );

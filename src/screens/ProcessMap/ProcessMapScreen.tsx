@@ -63,7 +63,6 @@ function ProcessMap({ project, navigation }: ProjectScreenProps<'ProcessMap'>) {
   if (project.steps.length === 0) {
     return (
       <Screen isScrollable footer={mainButtons}>
-        <Header />
         <EmptyState
           icon={Workflow}
           title="No steps yet"

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../Button';
 import { getRowPosition, RowGroup, RowGroupItem } from '../Card';
 import { ChoiceRow } from '../ChoiceRow';
-import { NoMatches, SearchField } from '../SearchField';
+import { filterByQuery, NoMatches, SearchField } from '../SearchField';
 import { Sheet } from './Sheet';
 
 const MAX_UNSEARCHED_OPTION_COUNT = 8;
@@ -75,8 +75,7 @@ interface SearchableOptionsProps {
 
 function SearchableOptions({ options, renderOption }: SearchableOptionsProps) {
   const [query, setQuery] = useState('');
-  const searchText = query.trim().toLowerCase();
-  const matches = options.filter(({ title }) => title.toLowerCase().includes(searchText));
+  const matches = filterByQuery(options, query, ({ title }) => title);
   return (
     <>
       <SearchField label="Search" query={query} onChange={setQuery} />
